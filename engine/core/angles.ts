@@ -1,0 +1,11 @@
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Into [0, 360). */
+export function wrap360(angleDeg: number): number {
+  return ((angleDeg % 360) + 360) % 360;
+}
+
+/** Into [-180, 180). */
+export function wrap180(angleDeg: number): number {
+  return wrap360(angleDeg + 180) - 180;
+}
