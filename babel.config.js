@@ -1,4 +1,7 @@
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: ["babel-preset-expo"] };
-};
+module.exports = (api) => ({
+  presets: ["babel-preset-expo"],
+  // Jest cannot run import() without Node's experimental flag.
+  plugins: api.env("test")
+    ? ["@babel/plugin-transform-dynamic-import", "@babel/plugin-transform-modules-commonjs"]
+    : [],
+});

@@ -17,4 +17,6 @@ if (
 require("tsx/cjs");
 
 const [script] = process.argv.splice(2, 1);
-if (script) require(path.join(root, script));
+require("./data/buildPacks.ts")
+  .buildPacks()
+  .then(() => script && require(path.join(root, script)));

@@ -36,3 +36,6 @@ export function mapFeed<From, To>(feed: Feed<From>, change: (data: From) => To):
 export function keepLastGood<T>(latest: Feed<T>, earlier: Feed<T> | undefined): Feed<T> {
   return latest.data === null && earlier ? { ...earlier, failure: latest.failure } : latest;
 }
+
+/** On every reply that is not live weather: how far its clock is ahead of the real one, in milliseconds. */
+export const SAMPLE_HEADER = "X-Sample-Clock-Offset-Ms";

@@ -1,0 +1,34 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import type { ComponentProps, ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import type { Tone } from "@/theme/palettes";
+import { ICON_SIZES } from "@/theme/sizes";
+import { usePalette } from "@/theme/usePalette";
+import { Press, type PressProps } from "./Press";
+
+export type IconName = ComponentProps<typeof MaterialIcons>["name"];
+
+interface IconProps {
+  name: IconName;
+  size?: keyof typeof ICON_SIZES;
+  tone?: Tone;
+}
+
+export function Icon({ name, size = "bar", tone = "ink" }: IconProps): ReactElement {
+  return <MaterialIcons aria-hidden name={name} size={ICON_SIZES[size]} color={usePalette()[tone]} />;
+}
+
+export function IconButton({
+  name,
+  size,
+  tone,
+  ...press
+}: IconProps & Omit<PressProps, "children">): ReactElement {
+  return (
+    <Press {...press} style={styles.button}>
+      <Icon name={name} size={size} tone={press.disabled ? "muted" : tone} />
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignItems: "center" } });

@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import type { Tone } from "@/theme/palettes";
+import { FONT_FAMILY, TYPE_SIZES, type TypeSize } from "@/theme/sizes";
+import { usePalette } from "@/theme/usePalette";
+
+const LARGEST_SCALE: Partial<Record<TypeSize, number>> = { headline: 1, figure: 1.4 };
+
+interface TypeProps extends TextProps {
+  size?: TypeSize;
+  tone?: Tone;
+  centered?: boolean;
+  underlined?: boolean;
+  /** Figures of equal width, for clocks and tables. */
+  tabular?: boolean;
+}
+
+export function Type({
+  size = "body",
+  tone = "ink",
+  centered,
+  underlined,
+  tabular,
+  style,
+  ...text
+}: TypeProps): ReactElement {
+  const color = usePalette()[tone];
+  return (
+    <Text
+      maxFontSizeMultiplier={LARGEST_SCALE[size]}
+      {...text}
+      style={[
+        styles.base,
+        styles[size],
+        { color },
+        centered && styles.centered,
+        underlined && styles.underlined,
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+/** A colored span inside a `Type`. */
+export function Span({ tone, ...text }: TextProps & { tone: Tone }): ReactElement {
+  return <Text {...text} style={{ color: usePalette()[tone] }} />;
+}
+
+const styles = StyleSheet.create({
+  ...TYPE_SIZES,
+  base: { fontFamily: FONT_FAMILY, flexShrink: 1 },
+  centered: { textAlign: "center" },
+  underlined: { textDecorationLine: "underline" },
+  tabular: { fontVariant: ["tabular-nums"] },
+});

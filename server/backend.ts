@@ -1,0 +1,96 @@
+import type { FeedFailure } from "@/engine/core/feed";
+import { MINUTE_MS } from "@/engine/core/time";
+import { UPSTREAMS, type UpstreamName } from "./upstreams";
+
+export type Settings = Record<string, string | undefined>;
+
+/** A failure whose kind is passed on to the app. Any other error reads as "unavailable". */
+export class FeedError extends Error {
+  constructor(
+    readonly failure: FeedFailure,
+    message: string,
+    readonly status?: number,
+  ) {
+    super(message);
+  }
+}
+
+interface AskOptions extends Pick<RequestInit, "method" | "body"> {
+  headers?: Record<string, string>;
+  maxBytes?: number;
+  timeoutMs?: number;
+}
+
+export interface BackendOptions {
+  settings: Settings;
+  /** Set when the upstreams are the stand-in: how far its clock is from the real one. */
+  sample?: { clockOffsetMs: number };
+  nowMs?: () => number;
+  fetch?: (url: string, init: RequestInit) => Response | Promise<Response>;
+  /** Takes feed names and causes only: never a position, a route or an address. */
+  log?: (line: string) => void;
+}
+
+/** What every feed and route is built on. */
+export interface Backend
+  extends Required<Omit<BackendOptions, "fetch" | "sample">>, Pick<BackendOptions, "sample"> {
+  /** The body of a 2xx reply, empty for a 204. Anything else throws. */
+  ask(upstream: UpstreamName, path: string, options?: AskOptions): Promise<Buffer>;
+  /** The state of each shared feed, by name, for the health route. */
+  health: Map<string, () => { fetchedAt: string | null; failure: FeedFailure | null }>;
+  /** Aborted at shutdown; timers and open files listen to it. */
+  closed: AbortSignal;
+  close(): void;
+}
+
+async function readBody(response: Response, maxBytes: number): Promise<Buffer> {
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  for await (const chunk of response.body ?? []) {
+    byteCount += chunk.length;
+    if (byteCount > maxBytes) throw new FeedError("unavailable", `reply over ${maxBytes} bytes`);
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
+}
+
+export function createBackend(options: BackendOptions): Backend {
+  const { settings, sample, log = console.error, fetch: send = fetch } = options;
+  const nowMs = options.nowMs ?? (() => Date.now() + (sample?.clockOffsetMs ?? 0));
+  const lifetime = new AbortController();
+  const askedAtMs = new Map<UpstreamName, number[]>();
+
+  function spendRequest(upstream: UpstreamName): void {
+    const recent = (askedAtMs.get(upstream) ?? []).filter((timeMs) => nowMs() - timeMs < MINUTE_MS);
+    if (recent.length >= UPSTREAMS[upstream].requestsPerMinute) {
+      throw new FeedError("unavailable", `${upstream}: request budget spent`);
+    }
+    askedAtMs.set(upstream, [...recent, nowMs()]);
+  }
+
+  async function ask(upstream: UpstreamName, path: string, askOptions: AskOptions = {}): Promise<Buffer> {
+    const { maxBytes = 16_000_000, timeoutMs = 20_000, headers, ...init } = askOptions;
+    const base = settings[UPSTREAMS[upstream].setting] || UPSTREAMS[upstream].url;
+    if (!base) throw new FeedError("not-configured", `${UPSTREAMS[upstream].setting} is not set`);
+    spendRequest(upstream);
+    const response = await send(base.replace(/\/$/, "") + path, {
+      ...init,
+      headers: { "User-Agent": `ga-weather (${settings.CONTACT ?? "no contact set"})`, ...headers },
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    if (response.ok) return readBody(response, maxBytes);
+    await response.body?.cancel();
+    throw new FeedError("unavailable", `${upstream} answered ${response.status}`, response.status);
+  }
+
+  return {
+    settings,
+    sample,
+    nowMs,
+    log,
+    ask,
+    health: new Map(),
+    closed: lifetime.signal,
+    close: () => lifetime.abort(),
+  };
+}

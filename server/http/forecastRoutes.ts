@@ -1,0 +1,7 @@
+import { Hono } from "hono";
+import type { Backend } from "@/server/backend";
+import type { ModelFeeds } from "@/server/feeds/models/feeds";
+
+export function forecastRoutes(_backend: Backend, _models: ModelFeeds): Hono {
+  return new Hono();
+}
