@@ -1,7 +1,10 @@
+// Jest cannot run import() without Node's experimental flag.
+const importAsRequire = {
+  exclude: /node_modules/,
+  plugins: ["@babel/plugin-transform-dynamic-import", "@babel/plugin-transform-modules-commonjs"],
+};
+
 module.exports = (api) => ({
   presets: ["babel-preset-expo"],
-  // Jest cannot run import() without Node's experimental flag.
-  plugins: api.env("test")
-    ? ["@babel/plugin-transform-dynamic-import", "@babel/plugin-transform-modules-commonjs"]
-    : [],
+  overrides: api.env("test") ? [importAsRequire] : [],
 });
