@@ -1,7 +1,17 @@
+import type { CellId } from "@/engine/core/cells";
+import { failedFeed, type Feed } from "@/engine/core/feed";
+import type { GuidancePack } from "@/engine/weather/guidance";
+import type { WindGrid } from "@/engine/weather/windGrid";
 import type { Backend } from "@/server/backend";
 
-export function createModelFeeds(_backend: Backend) {
-  return {};
+export interface ModelFeeds {
+  winds(cells: readonly CellId[]): Promise<Feed<WindGrid>>;
+  guidance(stationIds: readonly string[]): Promise<Feed<GuidancePack>>;
 }
 
-export type ModelFeeds = ReturnType<typeof createModelFeeds>;
+export function createModelFeeds(_backend: Backend): ModelFeeds {
+  return {
+    winds: async () => failedFeed("unavailable"),
+    guidance: async () => failedFeed("unavailable"),
+  };
+}
