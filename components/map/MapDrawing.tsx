@@ -1,0 +1,79 @@
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "@/components/ui/Icon";
+import { usePalette } from "@/theme/usePalette";
+import { fitCamera, zoomed, type Camera, type Size } from "./camera";
+import { GestureSurface } from "./GestureSurface";
+import { MapLayers } from "./MapLayers";
+import { areaAt } from "./paths";
+import type { MapContent } from "./shapes";
+import { ZOOM_STEP } from "./surface";
+
+/** An interactive map is drawn this far past its edges, for a drag to uncover. */
+const OVERDRAW_PT = 160;
+const NONE: readonly never[] = [];
+
+export function MapDrawing({
+  fit,
+  lines = NONE,
+  areas = NONE,
+  markers = NONE,
+  interactive = false,
+  underlay,
+  onViewChange,
+  width,
+  height,
+}: MapContent & Size): ReactElement {
+  const { background } = usePalette();
+  const fitted = fitCamera(fit, { width, height });
+  const fitName = fit.map(({ lat, lon }) => `${lat},${lon}`).join();
+  const [moved, setMoved] = useState<{ camera: Camera; fitName: string } | null>(null);
+  const { x, y, worldPt } = moved?.fitName === fitName ? moved.camera : fitted;
+  const overdrawPt = interactive ? OVERDRAW_PT : 0;
+  const view = useMemo(() => ({ x, y, worldPt, width, height }), [x, y, worldPt, width, height]);
+  const window = useMemo(
+    () => ({ ...view, width: view.width + 2 * overdrawPt, height: view.height + 2 * overdrawPt }),
+    [view, overdrawPt],
+  );
+  const moveTo = (camera: Camera): void => setMoved({ camera, fitName });
+
+  const reportView = useEffectEvent(() => onViewChange?.(view));
+  useEffect(() => reportView(), [view]);
+
+  return (
+    <>
+      <GestureSurface
+        view={view}
+        interactive={interactive}
+        onRest={moveTo}
+        onTap={(rightPt, downPt) => areaAt(view, areas, rightPt, downPt)?.onPress?.()}
+      >
+        <View
+          style={[
+            styles.window,
+            { left: -overdrawPt, top: -overdrawPt, width: window.width, height: window.height },
+          ]}
+        >
+          {underlay?.(window)}
+          <MapLayers window={window} lines={lines} areas={areas} markers={markers} airports={NONE} />
+        </View>
+      </GestureSurface>
+      {interactive ? (
+        <View style={[styles.buttons, { backgroundColor: background }]}>
+          <IconButton
+            name="remove"
+            label="Zoom Out"
+            onPress={() => moveTo(zoomed(view, 1 / ZOOM_STEP, 0, 0))}
+          />
+          <IconButton name="add" label="Zoom In" onPress={() => moveTo(zoomed(view, ZOOM_STEP, 0, 0))} />
+          <IconButton name="center-focus-weak" label="Recenter the Map" onPress={() => setMoved(null)} />
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { position: "absolute" },
+  buttons: { position: "absolute", right: 0, bottom: 0, flexDirection: "row" },
+});

@@ -1,0 +1,129 @@
+import { Fragment, memo, useMemo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import Svg, { Circle, Path, Text } from "react-native-svg";
+import type { Airport } from "@/engine/core/airports";
+import { FONT_FAMILY, TYPE_SIZES } from "@/theme/sizes";
+import { usePalette, usePaletteName } from "@/theme/usePalette";
+import { outlinePath, placeLabels, townsInWindow, type Label } from "./basemap";
+import { pointInWindow, type MapWindow } from "./camera";
+import { linePath, ringPath } from "./paths";
+import type { MapArea, MapLine, MapMarker } from "./shapes";
+
+const DASHES = "6 5";
+const TOWNS_CONSIDERED = 160;
+const PLACE_FONT_SIZE = 11.5;
+
+interface MapLayersProps {
+  window: MapWindow;
+  lines: readonly MapLine[];
+  areas: readonly MapArea[];
+  markers: readonly MapMarker[];
+  airports: readonly Airport[];
+}
+
+/** With a rim in the background's color, so that it reads over radar and lines. */
+function MapLabel({ label, color, size }: { label: Label; color: string; size: number }): ReactElement {
+  const { background } = usePalette();
+  const text = { x: label.x + 7, y: label.y + size * 0.35, fontFamily: FONT_FAMILY, fontSize: size };
+  return (
+    <>
+      <Text {...text} stroke={background} strokeWidth={3} strokeLinejoin="round" fill={background}>
+        {label.text}
+      </Text>
+      <Text {...text} fill={color}>
+        {label.text}
+      </Text>
+    </>
+  );
+}
+
+export const MapLayers = memo(function MapLayers({
+  window,
+  lines,
+  areas,
+  markers,
+  airports,
+}: MapLayersProps): ReactElement {
+  const palette = usePalette();
+  // At night a tint would read as radar echo.
+  const fillOpacity = usePaletteName() === "night" ? 0 : 0.08;
+  const outlines = useMemo(() => outlinePath(window), [window]);
+  const townLabels = useMemo(() => townsInWindow(window, TOWNS_CONSIDERED), [window]);
+
+  const locate = <T extends MapMarker | Airport>(place: T, text: string): T & Label => {
+    const [x, y] = pointInWindow(window, place);
+    return { ...place, text, x, y };
+  };
+  const isShown = ({ x, y }: Label): boolean => x >= 0 && y >= 0 && x <= window.width && y <= window.height;
+  const dots = markers.map((marker) => locate(marker, marker.label ?? "")).filter(isShown);
+  const named = placeLabels(
+    dots.filter(({ text }) => text),
+    [],
+    0,
+  );
+  const towns = placeLabels(townLabels, named, 30);
+  const fields = placeLabels(
+    airports.map((airport) => locate(airport, airport.ident)).filter(isShown),
+    [...named, ...towns],
+    16,
+  );
+
+  return (
+    <Svg width={window.width} height={window.height} style={StyleSheet.absoluteFill}>
+      <Path d={outlines} stroke={palette.muted} strokeWidth={0.75} strokeLinejoin="round" fill="none" />
+      {areas.map(({ id, polygon, tone, dashed }) => {
+        const path = ringPath(window, polygon);
+        return path ? (
+          <Path
+            key={id}
+            d={path}
+            stroke={palette[tone]}
+            strokeWidth={1.25}
+            strokeLinejoin="round"
+            strokeDasharray={dashed ? DASHES : undefined}
+            fill={palette[tone]}
+            fillOpacity={fillOpacity}
+            fillRule="evenodd"
+          />
+        ) : null;
+      })}
+      {[...towns, ...fields].map((label) => (
+        <Fragment key={`${label.text}${label.y}`}>
+          {"ident" in label ? (
+            <Circle cx={label.x} cy={label.y} r={2.5} stroke={palette.muted} fill="none" />
+          ) : (
+            <Circle cx={label.x} cy={label.y} r={1.5} fill={palette.muted} />
+          )}
+          <MapLabel label={label} color={palette.muted} size={PLACE_FONT_SIZE} />
+        </Fragment>
+      ))}
+      {lines.map((line) => {
+        const path = linePath(window, line);
+        return path ? (
+          <Path
+            key={line.id}
+            d={path}
+            stroke={palette[line.tone]}
+            strokeWidth={line.arrow ? 1.5 : 2}
+            strokeLinejoin="round"
+            strokeDasharray={line.dashed ? DASHES : undefined}
+            fill="none"
+          />
+        ) : null;
+      })}
+      {dots.map(({ id, x, y, tone, text }) => (
+        <Circle
+          key={id}
+          cx={x}
+          cy={y}
+          r={text ? 4.5 : 3.5}
+          fill={palette[tone]}
+          stroke={palette.background}
+        />
+      ))}
+      {named.map((label) => (
+        <MapLabel key={label.id} label={label} color={palette.ink} size={TYPE_SIZES.caption.fontSize} />
+      ))}
+    </Svg>
+  );
+});
