@@ -17,7 +17,8 @@ export interface StationReport extends Position {
 }
 
 export interface CloudLayer {
-  cover: "FEW" | "SCT" | "BKN" | "OVC" | "VV";
+  /** Null when a sensor saw the cloud but not its amount. */
+  cover: "FEW" | "SCT" | "BKN" | "OVC" | "VV" | null;
   /** Above the station. */
   baseFt: number | null;
   type: "CB" | "TCU" | null;
@@ -68,6 +69,8 @@ export interface TafPeriod extends Conditions {
   /** For BECMG, when the change is complete. Until then the earlier state may hold too. */
   becomesBy: IsoTime | null;
   probabilityPercent: number | null;
+  /** The top of forecast wind shear, above the station. */
+  windShearFt: number | null;
   raw: string;
 }
 
