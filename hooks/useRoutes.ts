@@ -1,0 +1,25 @@
+import { useMemo } from "react";
+import type { Saved } from "@/engine/core/records";
+import type { Route } from "@/engine/core/trips";
+import { routes } from "@/stores/records";
+import { useRecord, useRecords } from "./useRecords";
+
+/** The Go/No-Go screen's own trip, which is left out of the list. */
+export const GO_NO_GO_ROUTE_ID = "go-no-go";
+
+export const saveRoute = routes.save;
+export const removeRoute = routes.remove;
+
+export function useRoute(id: string | null | undefined): Saved<Route> | null {
+  return useRecord(routes, id);
+}
+
+/** Last changed first. */
+export function useRoutes(): Saved<Route>[] {
+  const saved = useRecords(routes);
+  return useMemo(
+    () =>
+      saved.filter(({ id }) => id !== GO_NO_GO_ROUTE_ID).sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1)),
+    [saved],
+  );
+}
