@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { isTombstone, type RecordStamp, type Saved, type Stored } from "@/engine/core/records";
 import { toIso } from "@/engine/core/time";
 import { checkRecord, FORMAT_VERSION } from "@/schemas/records/stamp";
+import { inSlices } from "@/services/inSlices";
 import { onWriteElsewhere } from "@/services/storage/otherWindows";
 import {
   collectionPrefix,
@@ -37,6 +38,9 @@ export interface Collection<T> {
   adopt(records: Stored<T>[]): Promise<boolean>;
 }
 
+const RECORDS_AT_A_TIME = 100;
+const GATHER_MS = 50;
+
 function parseJson(text: string | null): unknown {
   try {
     return JSON.parse(text ?? "");
@@ -50,38 +54,58 @@ export function createCollection<T extends object>(name: string, schema: v.Gener
   let opening: Promise<void> | undefined;
 
   function hold(records: Stored<T>[], opened = store.getState().opened): void {
-    const byId = new Map(store.getState().byId);
+    const held = store.getState();
+    const byId = new Map(held.byId);
     for (const record of records) byId.set(record.id, record);
-    store.setState({
-      opened,
-      byId,
-      live: [...byId.values()].filter((record): record is Saved<T> => !isTombstone(record)),
-    });
+    const onlyAdded = byId.size === held.byId.size + records.length;
+    const isLive = (record: Stored<T>): record is Saved<T> => !isTombstone(record);
+    const live = onlyAdded ? held.live.concat(records.filter(isLive)) : [...byId.values()].filter(isLive);
+    store.setState({ opened, byId, live });
   }
 
-  function readEntries(entries: readonly StoredText[]): Stored<T>[] {
-    return entries.flatMap((entry) => {
+  function* readEntries(entries: readonly StoredText[]): Generator<void, Stored<T>[]> {
+    const records: Stored<T>[] = [];
+    for (const [index, entry] of entries.entries()) {
       const record = checkRecord(schema, parseJson(entry[1]));
       if (record === "newer") storageHealth.setState(({ newerCount }) => ({ newerCount: newerCount + 1 }));
       else if (record === "damaged") {
         storageHealth.setState(({ damaged }) => ({ damaged: [...damaged, name] }));
         // If it cannot be moved it stays where it is, and is reported again at the next launch.
         setAside(entry).catch(() => {});
-      } else if (Date.parse(record.updatedAt) > updatedAtMs(record.id)) return [record];
-      return [];
-    });
+      } else records.push(record);
+      if ((index + 1) % RECORDS_AT_A_TIME === 0) yield;
+    }
+    return records;
+  }
+
+  /** Whatever was saved while they were being read is later, and stands. */
+  function holdRead(records: Stored<T>[], opened?: boolean): void {
+    const { byId } = store.getState();
+    hold(
+      records.filter(({ id, updatedAt }) => !byId.has(id) || Date.parse(updatedAt) > updatedAtMs(id)),
+      opened,
+    );
   }
 
   async function load(): Promise<void> {
+    // Another tab's import arrives one record at a time, so what is heard is gathered first.
+    const heard = new Map<string, StoredText>();
+    async function holdHeard(): Promise<void> {
+      const entries = [...heard.values()];
+      heard.clear();
+      holdRead(await inSlices(readEntries(entries)));
+    }
+    onWriteElsewhere((entry) => {
+      if (!entry[0].startsWith(collectionPrefix(name))) return;
+      if (heard.size === 0) setTimeout(holdHeard, GATHER_MS);
+      heard.set(entry[0], entry);
+    });
     try {
-      hold(readEntries(await readCollection(name)), true);
+      holdRead(await inSlices(readEntries(await readCollection(name))), true);
     } catch {
       storageHealth.setState(({ unreadable }) => ({ unreadable: [...unreadable, name] }));
       hold([], true);
     }
-    onWriteElsewhere((entry) => {
-      if (entry[0].startsWith(collectionPrefix(name))) hold(readEntries([entry]));
-    });
   }
 
   function updatedAtMs(id: string): number {

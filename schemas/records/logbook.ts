@@ -1,7 +1,8 @@
 import * as v from "valibot";
-import { finite } from "@/schemas/common";
+import type { LogEntry } from "@/engine/records/logbook/entry";
+import { finite, isoTime } from "@/schemas/common";
 
-export const logEntryRecord = v.object({
+export const logEntryRecord: v.GenericSchema<LogEntry> = v.object({
   date: v.pipe(v.string(), v.isoDate()),
   aircraftId: v.string(),
   from: v.string(),
@@ -14,3 +15,12 @@ export const logEntryRecord = v.object({
   landingsNight: finite,
   remarks: v.string(),
 });
+
+export const flightTimerRecord = v.object({
+  /** Null while there is no flight to time or to log. */
+  startedAt: v.nullable(isoTime),
+  stoppedAt: v.nullable(isoTime),
+  /** The leg of the last trip that the dashboard shows. */
+  legIndex: finite,
+});
+export type FlightTimer = v.InferOutput<typeof flightTimerRecord>;
