@@ -1,14 +1,13 @@
 import { useMemo, type ReactElement } from "react";
+import { FieldPairs } from "@/components/common/FieldPairs";
 import { FormActions } from "@/components/common/FormActions";
 import { Field } from "@/components/ui/Field";
 import { Note } from "@/components/ui/Message";
-import { Column, Row } from "@/components/ui/Row";
 import {
   entryDoubt,
   FIELD_TITLES,
   readEntry,
   toTypedEntry,
-  type EntryField,
   type LogEntry,
   type TypedEntry,
 } from "@/engine/records/logbook/entry";
@@ -16,16 +15,19 @@ import { useForm } from "@/hooks/useForm";
 import { localDate } from "@/hooks/useLogbook";
 import { logEntryForm } from "@/schemas/forms/logEntry";
 
-type Look = Pick<Parameters<typeof Field>[0], "keypad" | "unit" | "hint" | "placeholder">;
-
-const HOURS: Look = { keypad: "figures", unit: "h" };
-const FIELD_ROWS: Partial<Record<EntryField, Look>>[] = [
-  { date: { keypad: "figures", placeholder: "YYYY-MM-DD" }, aircraftId: { keypad: "code" } },
-  { from: { keypad: "code" }, to: { keypad: "code" } },
-  { totalHr: { ...HOURS, hint: "As 1.5 or 1:30" }, picHr: HOURS },
-  { nightHr: HOURS, ifrHr: { ...HOURS, hint: "Actual instrument" } },
-  { landingsDay: { keypad: "number" }, landingsNight: { keypad: "number" } },
-];
+const HOURS = { keypad: "figures", unit: "h" } as const;
+const FIELDS = {
+  date: { caption: FIELD_TITLES.date, keypad: "figures", placeholder: "YYYY-MM-DD" },
+  aircraftId: { caption: FIELD_TITLES.aircraftId, keypad: "code" },
+  from: { caption: FIELD_TITLES.from, keypad: "code" },
+  to: { caption: FIELD_TITLES.to, keypad: "code" },
+  totalHr: { caption: FIELD_TITLES.totalHr, ...HOURS, hint: "As 1.5 or 1:30" },
+  picHr: { caption: FIELD_TITLES.picHr, ...HOURS },
+  nightHr: { caption: FIELD_TITLES.nightHr, ...HOURS },
+  ifrHr: { caption: FIELD_TITLES.ifrHr, ...HOURS, hint: "Actual instrument" },
+  landingsDay: { caption: FIELD_TITLES.landingsDay },
+  landingsNight: { caption: FIELD_TITLES.landingsNight },
+} as const;
 
 interface EntryFormProps {
   draftName: string;
@@ -41,15 +43,7 @@ export function EntryForm({ draftName, initial, onSave }: EntryFormProps): React
   const doubt = form.checked && entryDoubt(toEntry(form.checked), today);
   return (
     <>
-      {FIELD_ROWS.map((fields, index) => (
-        <Row key={index}>
-          {(Object.keys(fields) as EntryField[]).map((name) => (
-            <Column key={name}>
-              <Field caption={FIELD_TITLES[name]} {...fields[name]} {...form.field(name)} />
-            </Column>
-          ))}
-        </Row>
-      ))}
+      <FieldPairs form={form} fields={FIELDS} />
       <Field caption={FIELD_TITLES.remarks} keypad="text" multiline {...form.field("remarks")} />
       {doubt ? <Note tone="caution" text={`Check this entry. ${doubt}`} /> : null}
       <FormActions form={form} onSave={(typed) => onSave(toEntry(typed))} />
