@@ -1,0 +1,59 @@
+import { useMemo } from "react";
+import { mapFeed, type Feed } from "@/engine/core/feed";
+import type { Position } from "@/engine/core/geometry";
+import type { Pirep } from "@/engine/core/reports";
+import {
+  advisoriesByDistance,
+  NEARBY_ADVISORY_NM,
+  withinRadius,
+  type Near,
+  type NearAdvisory,
+} from "@/engine/weather/nearby";
+import { getAdvisories, getPireps } from "@/services/backend/weather";
+import { useFeed, useFeeds } from "./useFeed";
+import { useNow } from "./useNow";
+
+export const PIREP_RADIUS_NM = 150;
+const ADVISORY_QUERIES = (["SIGMET", "CWA", "AIRMET"] as const).map(getAdvisories);
+
+export interface NearbyAdvisories {
+  /** Within 100 NM of the polygon's edge, nearest first. Its length is the count to show. */
+  nearby: NearAdvisory[];
+  farther: NearAdvisory[];
+  /** What the lists cannot vouch for, as sentences. With any, the count is "at least". */
+  gaps: string[];
+}
+
+/** Nearest first. With no place, the feed stays pending. */
+export function useNearbyPireps(place: Position | null | undefined): Feed<Near<Pirep>[]> {
+  const feed = useFeed(place ? getPireps(place.lat, place.lon, PIREP_RADIUS_NM) : null);
+  return useMemo(
+    () => mapFeed(feed, (pireps) => (place ? withinRadius(pireps, place, PIREP_RADIUS_NM) : [])),
+    [feed, place],
+  );
+}
+
+/** SIGMETs, CWAs and G-AIRMETs as one feed, which is as old as its oldest part. */
+export function useNearbyAdvisories(place: Position | null | undefined): Feed<NearbyAdvisories> {
+  const feeds = useFeeds(place ? ADVISORY_QUERIES : []);
+  const nowMs = useNow();
+  return useMemo(() => {
+    const failure = feeds.find((feed) => feed.failure)?.failure ?? null;
+    const lists = feeds.flatMap(({ data }) => data ?? []);
+    if (!place || lists.length < ADVISORY_QUERIES.length) return { data: null, fetchedAt: null, failure };
+    const all = advisoriesByDistance(
+      lists.flatMap(({ advisories }) => advisories),
+      place,
+      nowMs,
+    );
+    return {
+      data: {
+        nearby: all.filter(({ distanceNm }) => distanceNm <= NEARBY_ADVISORY_NM),
+        farther: all.filter(({ distanceNm }) => distanceNm > NEARBY_ADVISORY_NM),
+        gaps: lists.some(({ unreadCount }) => unreadCount > 0) ? ["Some advisories could not be read."] : [],
+      },
+      fetchedAt: feeds.map(({ fetchedAt }) => fetchedAt!).sort()[0]!,
+      failure,
+    };
+  }, [feeds, place, nowMs]);
+}
