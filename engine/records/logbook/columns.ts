@@ -38,7 +38,7 @@ const TITLES = {
     "Night Ldg",
     "landingsNight",
   ],
-  remarks: ["Remarks", "PilotComments", "Comments", "flight_remarks", "Notes"],
+  remarks: ["PilotComments", "flight_remarks", "Comments", "Remarks", "Notes"],
   route: ["Route"],
   allLandings: ["AllLandings", "Landings"],
   dayFullStops: ["DayLandingsFullStop", "FS Day Landings"],

@@ -69,6 +69,7 @@ export function readCount(typed: string): number {
 function dateProblem(typed: string, { order }: DateContext): string {
   if (!order && dateOrderOf(typed) === "ambiguous")
     return "Day or month first? Write it as 2026-10-03 or Oct 3, 2026.";
+  if (/^\s*\d{5}\s*$/.test(typed)) return "This is a spreadsheet's day number. Format it as a date.";
   return `Enter a real date${order ? `, ${order.replace("-", " ")}, or` : ", such as"} 2026-10-03.`;
 }
 
@@ -110,6 +111,7 @@ export function readEntry(
 export function entryDoubt(entry: LogEntry, today: CalendarDate): string | null {
   if (entry.date > today && entry.date > addDays(today, 1)) return `${entry.date} is in the future.`;
   if (entry.landingsNight > 0 && entry.nightHr === 0) return "It has night landings but no night time.";
+  if (entry.remarks.includes("\uFFFD")) return "Some letters could not be read. Save the file as CSV UTF-8.";
   return null;
 }
 
