@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createAirportIndex } from "@/engine/airports/airportIndex";
+import type { AirportPack } from "@/engine/airports/airportPack";
 
 const RETRY_MS = 5_000;
 
@@ -10,7 +11,7 @@ export interface LazyPack<T> {
   load(): Promise<T | null>;
 }
 
-function lazyPack<T>(read: () => Promise<T>): LazyPack<T> {
+export function lazyPack<T>(read: () => Promise<T>): LazyPack<T> {
   const store = createStore<{ value: T | null; failed: boolean }>(() => ({ value: null, failed: false }));
   let loading: Promise<T | null> | undefined;
   async function attempt(): Promise<T | null> {
@@ -26,7 +27,7 @@ function lazyPack<T>(read: () => Promise<T>): LazyPack<T> {
   return { store, load };
 }
 
-const readUsPublic = () => import("@/assets/data/usPublicAirports.json");
+const readUsPublic = (): Promise<{ default: AirportPack }> => import("@/assets/data/usPublicAirports.json");
 
 export const publicAirports = lazyPack(async () => createAirportIndex((await readUsPublic()).default));
 

@@ -1,7 +1,10 @@
 import { packAirports } from "@/engine/airports/airportPack";
+import { packNavaids } from "@/engine/airports/navaids";
+import { packSearch } from "@/engine/airports/searchPack";
 import type { PackBuilder } from "./buildPacks";
 import { readFaaAirports } from "./faaAirports";
-import { readOurAirports, worldAirports } from "./ourAirports";
+import { readOurAirports, usNavaids, worldAirports } from "./ourAirports";
+import { airportEntries, townEntries } from "./searchEntries";
 
 export const build: PackBuilder = async () => {
   const { cycleDate, airports: us } = readFaaAirports();
@@ -13,5 +16,7 @@ export const build: PackBuilder = async () => {
     "usPublicAirports.json": packAirports(us.filter(({ publicUse }) => publicUse)),
     "usPrivateAirports.json": packAirports(us.filter(({ publicUse }) => !publicUse)),
     "worldAirports.json": packAirports([...world.keys()]),
+    "placeSearch.json": packSearch([...airportEntries(tables, us, world), ...townEntries(tables)]),
+    "navaids.json": packNavaids(usNavaids(tables)),
   };
 };

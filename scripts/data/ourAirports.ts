@@ -1,6 +1,7 @@
 import timeZoneAt from "@photostructure/tz-lookup";
 import Papa from "papaparse";
 import type { Airport, Runway } from "@/engine/core/airports";
+import type { NavPoint } from "@/engine/core/aviation";
 import type { Position } from "@/engine/core/geometry";
 import { openPinnedPackage } from "./pinnedPackage";
 import { isHelipad, resolveEnds, surfaceOf, withoutHelipads, type ListedEnd } from "./runwayEnds";
@@ -116,4 +117,15 @@ export function worldAirports(tables: OurAirports, takenIds: Set<string>): Map<A
     airports.set(airport, row);
   }
   return airports;
+}
+
+/** Positions only: about a third of the listed frequencies and types are out of date. */
+export function usNavaids({ navaids }: OurAirports): NavPoint[] {
+  return navaids.flatMap((row) => {
+    const { ident = "", name = null, iso_country = "" } = row;
+    const position = positionOf(row);
+    return position && US_AND_TERRITORIES.has(iso_country)
+      ? { ...position, ident, name, kind: "navaid" }
+      : [];
+  });
 }
