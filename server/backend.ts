@@ -15,10 +15,21 @@ export class FeedError extends Error {
   }
 }
 
-interface AskOptions extends Pick<RequestInit, "method" | "body"> {
+/** `fault` goes to the log, so it must not quote the reply or the request. */
+export const badReply = (fault: string): FeedError => new FeedError("unavailable", `the reply is ${fault}`);
+
+export function requireFresh(madeAtMs: number, maxAgeMs: number, nowMs: number): void {
+  if (nowMs - madeAtMs > maxAgeMs) throw badReply("frozen");
+}
+
+export interface AskOptions extends Pick<RequestInit, "method" | "body"> {
   headers?: Record<string, string>;
   maxBytes?: number;
   timeoutMs?: number;
+  /** A reply whose header is older than this is frozen. One without the header passes. */
+  freshness?: { header: "Last-Modified" | "Date"; maxAgeMs: number };
+  /** Users choose what is asked, so it may spend only half the budget: the shared files need the rest. */
+  userDriven?: boolean;
 }
 
 export interface BackendOptions {
@@ -48,7 +59,7 @@ async function readBody(response: Response, maxBytes: number): Promise<Buffer> {
   let byteCount = 0;
   for await (const chunk of response.body ?? []) {
     byteCount += chunk.length;
-    if (byteCount > maxBytes) throw new FeedError("unavailable", `reply over ${maxBytes} bytes`);
+    if (byteCount > maxBytes) throw badReply(`over ${maxBytes} bytes`);
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);
@@ -60,27 +71,33 @@ export function createBackend(options: BackendOptions): Backend {
   const lifetime = new AbortController();
   const askedAtMs = new Map<UpstreamName, number[]>();
 
-  function spendRequest(upstream: UpstreamName): void {
+  function spendRequest(upstream: UpstreamName, budgetShare: number): void {
     const recent = (askedAtMs.get(upstream) ?? []).filter((timeMs) => nowMs() - timeMs < MINUTE_MS);
-    if (recent.length >= UPSTREAMS[upstream].requestsPerMinute) {
+    if (recent.length >= budgetShare * UPSTREAMS[upstream].requestsPerMinute) {
       throw new FeedError("unavailable", `${upstream}: request budget spent`);
     }
     askedAtMs.set(upstream, [...recent, nowMs()]);
   }
 
   async function ask(upstream: UpstreamName, path: string, askOptions: AskOptions = {}): Promise<Buffer> {
-    const { maxBytes = 16_000_000, timeoutMs = 20_000, headers, ...init } = askOptions;
+    const { maxBytes = 16_000_000, timeoutMs = 20_000, headers, freshness, userDriven, ...init } = askOptions;
     const base = settings[UPSTREAMS[upstream].setting] || UPSTREAMS[upstream].url;
     if (!base) throw new FeedError("not-configured", `${UPSTREAMS[upstream].setting} is not set`);
-    spendRequest(upstream);
+    spendRequest(upstream, userDriven ? 0.5 : 1);
     const response = await send(base.replace(/\/$/, "") + path, {
       ...init,
       headers: { "User-Agent": `ga-weather (${settings.CONTACT ?? "no contact set"})`, ...headers },
       signal: AbortSignal.timeout(timeoutMs),
     });
-    if (response.ok) return readBody(response, maxBytes);
-    await response.body?.cancel();
-    throw new FeedError("unavailable", `${upstream} answered ${response.status}`, response.status);
+    if (!response.ok) {
+      await response.body?.cancel();
+      throw new FeedError("unavailable", `${upstream} answered ${response.status}`, response.status);
+    }
+    const body = await readBody(response, maxBytes);
+    if (body.length === 0 && response.status === 200 && init.method !== "HEAD") throw badReply("empty");
+    if (freshness)
+      requireFresh(Date.parse(response.headers.get(freshness.header) ?? ""), freshness.maxAgeMs, nowMs());
+    return body;
   }
 
   return {

@@ -1,26 +1,61 @@
-import { Hono } from "hono";
+import { Hono, type Context } from "hono";
+import { bodyLimit } from "hono/body-limit";
 import { compress } from "hono/compress";
 import { cors } from "hono/cors";
 import { etag } from "hono/etag";
-import { SAMPLE_HEADER } from "@/engine/core/feed";
+import { HTTPException } from "hono/http-exception";
+import { routePath } from "hono/route";
 import type { Backend } from "@/server/backend";
 import { createAviationFeeds } from "@/server/feeds/aviation/feeds";
 import { createModelFeeds } from "@/server/feeds/models/feeds";
-import { aviationRoutes } from "./aviationRoutes";
+import { aviationRoutes, stationRoutes } from "./aviationRoutes";
 import { forecastRoutes } from "./forecastRoutes";
+import { limitRequests, MAX_BODY_BYTES } from "./limits";
 import { modelRoutes } from "./modelRoutes";
+import { pirepRoutes } from "./pirepRoutes";
+import { sourceHeaders } from "./replies";
 import { stormRoutes } from "./stormRoutes";
 
 export function createApi(backend: Backend): Hono {
   const models = createModelFeeds(backend);
   const aviation = createAviationFeeds(backend);
+  const headers = sourceHeaders(backend);
+
+  function refusal(status: number, error: string, more?: Record<string, string>): Response {
+    return Response.json(
+      { error },
+      { status, headers: { ...headers, "Cache-Control": "no-store", ...more } },
+    );
+  }
+
+  function answerError(error: Error, context: Context): Response {
+    if (error instanceof HTTPException) return error.res ?? refusal(error.status, error.message);
+    // The route's pattern and the error's name only: its message may quote the request.
+    backend.log(`${routePath(context)} failed: ${error.name}`);
+    return refusal(500, "The server failed.");
+  }
 
   return new Hono()
-    .use(cors({ exposeHeaders: [SAMPLE_HEADER] }), compress(), etag())
+    .onError(answerError)
+    .use(
+      limitRequests(backend, () =>
+        refusal(429, "Too many requests. Try again in a minute.", { "Retry-After": "60" }),
+      ),
+    )
+    .route("/", stationRoutes(backend, aviation))
+    .options("*", cors({ maxAge: 86_400 }))
     .use(async (context, next) => {
-      if (backend.sample) context.header(SAMPLE_HEADER, String(backend.sample.clockOffsetMs));
       await next();
+      for (const [name, value] of Object.entries(headers)) context.header(name, value);
+      if (!context.res.headers.has("Cache-Control")) context.header("Cache-Control", "no-cache");
     })
+    .use(compress(), etag())
+    .use(
+      bodyLimit({
+        maxSize: MAX_BODY_BYTES,
+        onError: () => refusal(413, `A body takes at most ${MAX_BODY_BYTES} bytes.`),
+      }),
+    )
     .get("/health", (context) =>
       context.json({
         feeds: Object.fromEntries([...backend.health].map(([name, state]) => [name, state()])),
@@ -29,5 +64,7 @@ export function createApi(backend: Backend): Hono {
     .route("/", aviationRoutes(backend, aviation, models))
     .route("/", modelRoutes(backend, models))
     .route("/", forecastRoutes(backend, models))
-    .route("/", stormRoutes(backend));
+    .route("/", pirepRoutes(backend))
+    .route("/", stormRoutes(backend))
+    .all("*", () => refusal(404, "There is no such route."));
 }
