@@ -1,0 +1,43 @@
+import type { Face } from "@/components/board/TileFace";
+import type { Feed, FeedFailure } from "@/engine/core/feed";
+import { ageText, DASH } from "@/engine/core/wording";
+import { isOldCopy } from "@/utils/feedText";
+
+const CAUSES: Record<FeedFailure, string> = {
+  offline: "Offline",
+  timeout: "No answer",
+  unavailable: "No answer",
+  "not-configured": "Not set up",
+  "not-covered": "Not covered",
+};
+
+/** For a feed without data: a dash, never a zero or a word of comfort. */
+export function missingFace({ failure }: Feed<unknown>): Face {
+  return failure
+    ? {
+        value: DASH,
+        tone: "muted",
+        lines: ["Could not check"],
+        status: { text: CAUSES[failure], tone: "caution" },
+      }
+    : { value: DASH, tone: "muted", lines: [], status: { text: "Checking…", tone: "muted" } };
+}
+
+export function oldFace(face: Face, timeMs: number, nowMs: number): Face {
+  const was = face.value && `Was ${face.value}`;
+  return {
+    value: "Stale",
+    tone: "caution",
+    lines: [was],
+    status: { text: ageText(timeMs, nowMs), tone: "caution" },
+  };
+}
+
+/** A feed's reading with its age. An old copy gives up its place and its color. */
+export function feedFace<T>(feed: Feed<T>, nowMs: number, read: (data: T) => Face): Face {
+  if (feed.data === null || feed.fetchedAt === null) return missingFace(feed);
+  const fetchedAtMs = Date.parse(feed.fetchedAt);
+  const face = read(feed.data);
+  if (isOldCopy(feed, nowMs)) return oldFace(face, fetchedAtMs, nowMs);
+  return { ...face, status: { text: ageText(fetchedAtMs, nowMs), tone: "muted" } };
+}
