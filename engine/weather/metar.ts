@@ -1,17 +1,17 @@
 import type { FlightCategory, Metar } from "@/engine/core/reports";
-import { toIso } from "@/engine/core/time";
 import { HPA_PER_INHG } from "@/engine/core/units";
 import { worseCategory } from "./category";
-import { doubtGarbledGroup, readConditionGroup } from "./codes/conditionGroups";
+import { readConditionGroup, readOddGroup } from "./codes/conditionGroups";
+import { minuteToIso } from "./codes/dayTime";
 import { readHeading } from "./codes/heading";
 import { nothingStated, toConditions } from "./codes/stated";
 
 /** Remarks, a trend forecast, or a military color state, after which a forecast may follow unannounced. */
 const END_OF_OBSERVATION =
-  /^(?:RMK|(?:NOSIG|BECMG|TEMPO|INTER|PROB\d\d|FM\d{4,6}|A[O0][12]A?|(?:BLACK)?(?:BLU|WHT|GRN|YLO|AMB|RED).*)$)/;
+  /^(?:\d*RMK|BECMG|TEMPO|(?:NOSIG|TREND|INTER|PROB\d\d|FM\d{4,6}|A[O0][12]A?|(?:BLACK)?(?:BLU|WHT|GRN|YLO|AMB|RED).*)$)/;
 const TEMPERATURES = /^([M-]?\d\d|\/\/)\/([M-]?\d\d|\/{1,2}|M{1,2}|XX)?$/;
 const REMARK_TEMPERATURES = / T([01])(\d{3})(?:([01])(\d{3}))?(?!\S)/;
-const ALTIMETER = /^([AQ])(\d{4})(?:\.\d)?$/;
+const ALTIMETER = /^([AQ])(\d\d)\.?(\d\d)(?:\.\d)?$/;
 /** Runway range and state, recent weather, sea state, rainfall, field pressure and modifiers. */
 const NOT_NEEDED =
   /^(?:R\d\d[LCR]?\/.*|R\/+.*|RWY.*|R\d\d[LCR]?|ALL|RE[A-Z/]{2,8}|W[M\d/]{2,3}\/[SH].*|RF[\d/].*|QFE.*|[AQ]\/+|\d\d[\d/]{6}|AUTO|COR|CC[A-Z]|RTD|NIL|\$)$/;
@@ -31,7 +31,7 @@ function tenthsC(sign: string | undefined, digits: string | undefined): number |
 function altimeterInHgOf(group: string): number | null {
   const match = ALTIMETER.exec(group);
   if (!match) return null;
-  const inHg = Number(match[2]) / (match[1] === "A" ? 100 : HPA_PER_INHG);
+  const inHg = Number(match[2]! + match[3]) / (match[1] === "A" ? 100 : HPA_PER_INHG);
   return inHg >= LOWEST_ALTIMETER_INHG && inHg <= HIGHEST_ALTIMETER_INHG ? inHg : null;
 }
 
@@ -48,19 +48,19 @@ export function decodeMetar(raw: string, referenceMs: number, feedCategory?: Fli
 
   for (let index = bodyStart; index < groups.length; index++) {
     const group = groups[index]!;
-    if (END_OF_OBSERVATION.test(group)) break;
+
     const taken = readConditionGroup(stated, groups, index, knotsAssumed);
     if (taken > 0) {
       index += taken - 1;
       continue;
     }
+    if (END_OF_OBSERVATION.test(group)) break;
     const groupTemperatures = TEMPERATURES.exec(group);
     const groupInHg = groupTemperatures ? null : altimeterInHgOf(group);
     temperatures ??= groupTemperatures;
     altimeterInHg ??= groupInHg;
     if (groupTemperatures || groupInHg || NOT_NEEDED.test(group)) continue;
-    doubtGarbledGroup(stated, group);
-    unreadGroups.push(group);
+    if (!readOddGroup(stated, group)) unreadGroups.push(group);
   }
 
   const conditions = toConditions(stated);
@@ -68,7 +68,7 @@ export function decodeMetar(raw: string, referenceMs: number, feedCategory?: Fli
   const remarked = temperatures ? null : REMARK_TEMPERATURES.exec(raw);
   return Object.assign(conditions, {
     stationId,
-    observedAt: timeMs === null ? null : toIso(timeMs),
+    observedAt: timeMs === null ? null : minuteToIso(timeMs),
     raw,
     tempC: degreesC(temperatures?.[1]) ?? tenthsC(remarked?.[1], remarked?.[2]),
     dewpointC: degreesC(temperatures?.[2]) ?? tenthsC(remarked?.[3], remarked?.[4]),

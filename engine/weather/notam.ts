@@ -9,15 +9,17 @@ export interface NotamEffect extends Closure {
 
 type NotamParts = Omit<Notam, "location" | "raw">;
 
-const ICAO_NUMBER = /\b[A-Z]?\d{1,4}\/\d{2,4}\b/;
+const ICAO_NUMBER = /^\(?([A-Z]?\d{1,4}\/\d{2,4})\b/;
 /** The items come once and in order, so a letter and bracket inside item E is only text. */
 const ICAO_ITEMS = /\bB\) ?(\S*) ?(?:C\) ?(.*?) ?)?(?:\bD\) ?(.*?) ?)?\bE\) ?(.*?)(?: F\) ?\S.* G\) ?\S.*)?$/;
 const DOMESTIC_HEADING = /^!(\S+ \d+\/\d+) \S+ /;
 const DOMESTIC_TIMES = / ?\b(\d{10}) ?- ?(\d{10}|PERM) ?(EST)?\b\.?/;
 const SCHEDULE_WORD = String.raw`(?:DLY|DAILY|MON|TUE|WED|THU|FRI|SAT|SUN|SR|SS|H24|\d{4})`;
 const TRAILING_SCHEDULE = new RegExp(
-  String.raw` ((?:DLY|DAILY|MON|TUE|WED|THU|FRI|SAT|SUN|\d{4}(?=-\d{4}))(?:[-, ]+${SCHEDULE_WORD})+)\.?$`,
+  String.raw` ((?:DLY|DAILY|MON|TUE|WED|THU|FRI|SAT|SUN|SR|SS|\d{4}(?=-\d{4}))(?:[-, ]+${SCHEDULE_WORD})+)\.?$`,
 );
+const EXCEPTION_WITH_HOURS = /\bEXC(?:EPT)?$/;
+const KEYWORD = /^(?:NAV|APRON|OBST|COM|SVC|AIRSPACE|IAP|SID|STAR|ODP)$/;
 const NO_EFFECT: NotamEffect = {
   inEffect: false,
   airportClosed: false,
@@ -34,32 +36,36 @@ function timeOf(digits: string | undefined): IsoTime | null {
   return Number.isNaN(timeMs) ? null : toIso(timeMs);
 }
 
+/** Hours after an exception, as in "CLSD EXC MON-FRI 1200-2200", are those when it is open. */
+function splitSchedule(body: string): Pick<Notam, "text" | "schedule"> {
+  const schedule = TRAILING_SCHEDULE.exec(body);
+  const text = body.slice(0, schedule?.index);
+  return schedule && !EXCEPTION_WITH_HOURS.test(text)
+    ? { text, schedule: schedule[1]! }
+    : { text: body, schedule: null };
+}
+
 function readIcaoForm(notice: string): NotamParts | null {
   const items = notice.startsWith("!") ? null : ICAO_ITEMS.exec(notice);
   if (!items) return null;
   return {
-    id: ICAO_NUMBER.exec(notice.slice(0, items.index))?.[0] ?? items[4]!,
-    text: items[4]!,
+    id: ICAO_NUMBER.exec(notice)?.[1] ?? items[4]!,
+    ...(items[3] ? { text: items[4]!, schedule: items[3] } : splitSchedule(items[4]!)),
     validFrom: timeOf(items[1]),
     validTo: timeOf(items[2]),
     estimated: /EST/.test(items[2] ?? ""),
-    schedule: items[3] || null,
   };
 }
 
 function readDomesticForm(notice: string): NotamParts {
   const times = DOMESTIC_TIMES.exec(notice);
   const body = notice.replace(DOMESTIC_HEADING, "").replace(DOMESTIC_TIMES, "");
-  const schedule = TRAILING_SCHEDULE.exec(body);
-  // "CLSD EXC MON-FRI 1200-2200" names the hours when it is open.
-  const scheduled = schedule && !/\bEXC(?:EPT)?$/.test(body.slice(0, schedule.index));
   return {
     id: DOMESTIC_HEADING.exec(notice)?.[1] ?? body,
-    text: scheduled ? body.slice(0, schedule.index) : body,
+    ...splitSchedule(body),
     validFrom: timeOf(times?.[1]),
     validTo: timeOf(times?.[2]),
     estimated: Boolean(times?.[3]),
-    schedule: scheduled ? schedule[1]! : null,
   };
 }
 
@@ -106,21 +112,34 @@ export function isClosure(notam: Notam): boolean {
   return airportClosed || closedRunways.length > 0 || unreadableClosure;
 }
 
-/** US airports publish many notices twice, in the domestic and the ICAO form. The first is kept. */
+/** What the two forms of one notice have in common: their wording, or the domestic number. */
+function identitiesOf(notam: Notam): string[] {
+  const { id, location, text, validFrom, validTo, schedule } = notam;
+  const { airportClosed, closedRunways } = meaningOf(notam).effect;
+  const bare = text
+    .split(" ")
+    .filter((word) => !KEYWORD.test(word) && !(word.length > 2 && location.endsWith(word)));
+  const scope = [
+    location,
+    validFrom,
+    validTo,
+    schedule,
+    isClosure(notam),
+    airportClosed,
+    closedRunways,
+  ].join();
+  return [scope + bare.join("").replace(/\W/g, ""), scope + (/\b\d\d\/\d{3,4}$/.exec(id)?.[0] ?? id + text)];
+}
+
+/** US airports publish most notices twice, in the domestic and the ICAO form. The first is kept. */
 export function mergeNotams(notams: Notam[]): Notam[] {
-  const distinct = new Map<string, Notam>();
-  for (const notam of notams) {
-    const words = notam.text.replace(new RegExp(`^.?${notam.location.slice(-3).replace(/\W/g, "")} `), "");
-    const key = [
-      notam.location,
-      words.replace(/\W/g, ""),
-      notam.validFrom,
-      notam.validTo,
-      notam.schedule,
-    ].join();
-    if (!distinct.has(key)) distinct.set(key, notam);
-  }
-  return [...distinct.values()];
+  const seen = new Set<string>();
+  return notams.filter((notam) => {
+    const identities = identitiesOf(notam);
+    const repeated = identities.some((identity) => seen.has(identity));
+    identities.forEach((identity) => seen.add(identity));
+    return !repeated;
+  });
 }
 
 /** Merged, without those that have ended: closures first, then what is in effect, then the newest. */

@@ -6,11 +6,16 @@ export type DecodedPirep = Omit<Pirep, "id" | "lat" | "lon" | "userSubmitted" | 
   observedAt: IsoTime | null;
 };
 
-const FIELD_START = /\/ ?(OV|TM|FL|TP|SK|WX|TA|WV|TB|IC|RM)(?![A-Z])|\/(FL)(?=UNK|DUR|SFC)/;
+const FIELD_START = /\/ ?(OV|TM|FL|TP|SK|WX|TA|WV|TB|IC|RM)(?=[^A-Z]|$|UNK|DUR|SFC|NEG|TRACE|LGT|MOD|SEV)/;
+/** Some reports give a hazard only in their remarks. */
+const remarked = (hazard: string): RegExp =>
+  new RegExp(String.raw`(?<!\b(?:NO|NEG|NOT) )\b(?:LGT|MOD|MDT|SEV|SVR|EXTRM)\w*(?= (?:${hazard}))`, "g");
+const REMARKED_TURBULENCE = remarked("TURB|CHOP|TB");
+const REMARKED_ICING = remarked("ICE|ICING|ICG|RIME");
 const INTENSITY_WORDS: Record<PirepIntensity, RegExp> = {
   NEG: /\b(?:NEG|NIL|NONE|NO|SMTH|SMOOTH)/,
   TRACE: /\b(?:TRACE|TRC)/,
-  LGT: /\b(?:LGT|LIGHT\b|LT\b|LIT\b)/,
+  LGT: /\b(?:S?LGH?T|S?LIGHT\b|LT\b|LIT\b)/,
   MOD: /\b(?:MOD|MDT)/,
   SEV: /\b(?:SEV|SVR|HVY|HEAVY)/,
   EXTRM: /\b(?:EXTRM|EXTREME|EXTM|XTRM)/,
@@ -21,9 +26,9 @@ const MOST_AHEAD_MS = 10 * MINUTE_MS;
 function fieldsOf(text: string): Map<string, string> {
   const parts = text.split(FIELD_START);
   const fields = new Map([["", parts[0]!]]);
-  for (let index = 1; index < parts.length; index += 3) {
-    const name = parts[index] ?? parts[index + 1]!;
-    fields.set(name, `${fields.get(name) ?? ""} ${parts[index + 2]}`.trim());
+  for (let index = 1; index < parts.length; index += 2) {
+    const name = parts[index]!;
+    fields.set(name, `${fields.get(name) ?? ""} ${parts[index + 1]}`.trim());
   }
   return fields;
 }
@@ -33,7 +38,7 @@ export function intensityRank(intensity: PirepIntensity | null): number {
 }
 
 /** A range, or "light occasional moderate", counts as its upper end. */
-function strongestIntensity(field = ""): PirepIntensity | null {
+function strongestIntensity(field: string): PirepIntensity | null {
   return PIREP_INTENSITIES.findLast((intensity) => INTENSITY_WORDS[intensity].test(field)) ?? null;
 }
 
@@ -47,18 +52,22 @@ function timeOf(field: string | undefined, referenceMs: number): IsoTime | null 
 /** Never throws. The report is dated to the latest time of its hour and minute before `referenceMs`. */
 export function decodePirep(raw: string, referenceMs: number): DecodedPirep {
   const fields = fieldsOf(raw.toUpperCase().replace(/\s+/g, " "));
-  const turbulence = strongestIntensity(fields.get("TB"));
-  const icing = strongestIntensity(fields.get("IC"));
+  const remarks = fields.get("RM") ?? "";
+  const turbulence = strongestIntensity(
+    `${fields.get("TB") ?? ""} ${remarks.match(REMARKED_TURBULENCE) ?? ""}`,
+  );
+  const icing = strongestIntensity(`${fields.get("IC") ?? ""} ${remarks.match(REMARKED_ICING) ?? ""}`);
+  const namesTurbulence = turbulence !== null || fields.has("TB");
   const icingLeads =
-    intensityRank(icing) > intensityRank(turbulence) || (fields.has("IC") && !fields.has("TB"));
-  const level = /^\d{3}(?!\d)/.exec(fields.get("FL") ?? "");
+    intensityRank(icing) > intensityRank(turbulence) || (fields.has("IC") && !namesTurbulence);
+  const level = /^\d{1,3}(?!\d)/.exec(fields.get("FL") ?? "");
   return {
     raw,
     urgent: /\bUUA\b/.test(fields.get("")!),
     observedAt: timeOf(fields.get("TM"), referenceMs),
     altitudeFt: level ? Number(level[0]) * 100 : null,
     aircraftType: fields.get("TP")?.replace(/^UNKN?$/, "") || null,
-    type: icingLeads ? "icing" : fields.has("TB") ? "turbulence" : "other",
+    type: icingLeads ? "icing" : namesTurbulence ? "turbulence" : "other",
     intensity: icingLeads ? icing : turbulence,
     turbulence,
     icing,

@@ -1,5 +1,5 @@
 import type { Taf, TafPeriod } from "@/engine/core/reports";
-import { toIso } from "@/engine/core/time";
+import { minuteToIso } from "./codes/dayTime";
 import { readHeading } from "./codes/heading";
 import { layOver, toConditions, type Stated } from "./codes/stated";
 import { readChangeGroups, readSpan, type ChangeGroup, type Span } from "./codes/tafGroups";
@@ -18,9 +18,9 @@ function toPeriod(change: ChangeGroup, stated: Stated, fromMs: number, toMs: num
   const { kind, span } = change;
   return Object.assign(toConditions(stated), {
     kind: span || kind === "PROB" ? kind : "TEMPO",
-    from: toIso(fromMs),
-    to: toIso(toMs),
-    becomesBy: span && kind === "BECMG" ? toIso(span.toMs) : null,
+    from: minuteToIso(fromMs),
+    to: minuteToIso(toMs),
+    becomesBy: span && kind === "BECMG" ? minuteToIso(span.toMs) : null,
     probabilityPercent: change.probabilityPercent,
     windShearFt: stated.windShearFt,
     raw: change.raw,
@@ -71,9 +71,9 @@ export function decodeTaf(raw: string, referenceMs: number): Taf {
   const unreadGroups = validity || withdrawn ? [] : groups.slice(bodyStart);
   return {
     stationId,
-    issuedAt: timeMs === null ? null : toIso(timeMs),
-    validFrom: validity && toIso(validity.fromMs),
-    validTo: validity && toIso(validity.toMs),
+    issuedAt: timeMs === null ? null : minuteToIso(timeMs),
+    validFrom: validity && minuteToIso(validity.fromMs),
+    validTo: validity && minuteToIso(validity.toMs),
     raw,
     periods:
       validity && !withdrawn

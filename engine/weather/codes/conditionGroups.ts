@@ -1,112 +1,59 @@
-import type { CloudLayer } from "@/engine/core/reports";
-import { KT_PER_MPS, M_PER_NM, M_PER_SM } from "@/engine/core/units";
-import { isCeiling, type Stated, type StatedVisibility } from "./stated";
+import { meaningOf, TEN_KILOMETERS } from "./groupShapes";
+import { isCeiling, nothingStated, type Stated } from "./stated";
 
-const WIND = /^E?(\d{3}|VRB|\/{3})\/?P?(\d{2,3})(?:GP?(\d{2,3}))?(KTS?|MPS|KMH)?$/;
-const WIND_RANGE = /^(\d{3})V(\d{3})$/;
-const WIND_SHEAR = /^WS(?:(\d{3})\/\d{5,6}(?:G\d{2,3})?KT|CONDS)?$/;
-const MILES = /^([MP])?(?:(\d{1,3}(?:\.\d+)?)|(\d)?(\d)\/(\d{1,2}))SM$/;
 const WHOLE_MILES = /^[MP]?\d$/;
 const MILE_FRACTION = /^\d\/\d{1,2}SM$/;
-const METERS = /^([MP])?(\d{4})(?:NDV|M|[NS]?[EW]?)$/;
-const KILOMETERS = /^\d{1,2}KM$/;
-const LAYER = /^(FEW|SCT|BKN|OVC|VV|\/{3})(\d{3}|\/{3})?\/{0,3}(CB|TCU)?\/{0,3}$/;
-const WEATHER =
-  /^[-+]?(?:VC)?[-+]?(?:MI|PR|BC|DR|BL|SH|TS|FZ|DZ|RA|SN|SG|IC|PL|GR|GS|UP|BR|FG|FU|VA|DU|SA|HZ|PY|PO|SQ|FC|SS|DS){1,6}$/;
-const NOT_OBSERVED = /^(?:\/+|M)$|^(?:\d{3}|VRB)?\/+(?:KT|MPS|SM)$/;
-const CLEAR_SKIES = new Set(["CLR", "SKC", "NSC", "NCD"]);
+const NOT_OBSERVED = /^(?:\/+|MM?)$|^(?:\d{3}|VRB)?\/+(?:KT|MPS|SM)$/;
+/** Where hand-typed groups run together, as in 7000-TSRA, -TSRA/RA or 03008KT330V030. */
+const SEAM = /\/(?=[-+A-Z])|(?<=\d)(?=[-+])|(?<=KT)|(?=FEW|SCT|BKN|OVC)|(?<=^\d{4})(?=[A-Z]{2})/;
+const LIKE_CEILING = /BK|BNK|[O0]VC|OCV|^VV|^(?:BN|KN|[O0]V|OC|VC).?\d{3}/;
+const LIKE_WIND = /[\d/](?:KT|MPS)|^\d{5}G|^VRB/;
+const LIKE_VISIBILITY = /[\d/]SM|^\d\/\d|^\d{3,5}$|^\/{4}$/;
 
-const LIKE_CEILING = /BKN|BNK|BK\d|BN\d|KN\d{3}|[O0]VC|OCV|OV\d|^VV/;
-const LIKE_WIND = /\d(?:KT|MPS)|^\d{5}G|^VRB/;
-const LIKE_VISIBILITY = /\dSM|^\d\/\d|^\d{3,5}$/;
-
-const KT_PER_UNIT: Record<string, number> = { KT: 1, KTS: 1, MPS: KT_PER_MPS, KMH: 1000 / M_PER_NM };
-const TEN_KILOMETERS: StatedVisibility = { sm: 10_000 / M_PER_SM, bound: "at-least" };
-
-function readWind(stated: Stated, group: string, knotsAssumed: boolean): boolean {
-  const match = WIND.exec(group);
-  if (!match || stated.wind) return false;
-  const direction = Number(match[1]);
-  const unit = match[4];
-  const plainlyWind = knotsAssumed && (match[3] !== undefined || (group.length === 5 && !(direction % 10)));
-  if (direction > 360 || (!unit && !plainlyWind)) return false;
-  const ktPerUnit = KT_PER_UNIT[unit ?? "KT"]!;
-  const kt = Math.round(Number(match[2]) * ktPerUnit);
-  const gustKt = match[3] ? Math.max(kt, Math.round(Number(match[3]) * ktPerUnit)) : null;
-  const dirDeg = kt === 0 || Number.isNaN(direction) ? null : direction || 360;
-  stated.wind = { dirDeg, kt, gustKt, rangeDeg: null };
-  return true;
-}
-
-function readWindRange(stated: Stated, group: string): boolean {
-  const match = WIND_RANGE.exec(group);
-  if (!match || Number(match[1]) > 360 || Number(match[2]) > 360) return false;
-  if (stated.wind) stated.wind.rangeDeg = [Number(match[1]), Number(match[2])];
-  return true;
-}
-
-function readWindShear(stated: Stated, group: string): boolean {
-  const match = WIND_SHEAR.exec(group);
-  if (!match) return false;
-  stated.windShear = true;
-  if (match[1]) stated.windShearFt = Number(match[1]) * 100;
-  return true;
-}
-
-function visibilityOf(sm: number, prefix: string | undefined): StatedVisibility {
-  if (prefix === "M") return { sm, bound: "less-than" };
-  return { sm, bound: sm >= 10 || (prefix === "P" && sm >= 6) ? "at-least" : null };
-}
-
-/** The first visibility is the prevailing one. Any that follow are for one direction. */
-function readVisibility(stated: Stated, group: string): boolean {
-  const meters = METERS.exec(group);
-  if (meters) {
-    const distanceM = Number(meters[2]);
-    stated.visibility ??= distanceM === 9999 ? TEN_KILOMETERS : visibilityOf(distanceM / M_PER_SM, meters[1]);
-    return true;
+/** The first wind and the first visibility stand. */
+function readGroup(stated: Stated, group: string, knotsAssumed: boolean): boolean {
+  const meaning = meaningOf(group);
+  switch (meaning.shape) {
+    case "wind":
+      if (stated.wind || (meaning.unitless && !knotsAssumed)) return false;
+      stated.wind = meaning.wind;
+      return true;
+    case "wind-range":
+      stated.wind &&= { ...stated.wind, rangeDeg: meaning.rangeDeg };
+      return true;
+    case "wind-shear":
+      stated.windShear = true;
+      stated.windShearFt ??= meaning.heightFt;
+      return true;
+    case "miles":
+    case "meters":
+      // In meters, a second figure is the lowest in any direction.
+      if (stated.visibility) return meaning.shape === "meters";
+      stated.visibility = meaning.visibility;
+      return true;
+    case "layer": {
+      const { layer } = meaning;
+      if (layer.baseFt === null ? isCeiling(layer) : layer.cover === null) stated.ceilingUnsure = true;
+      (stated.clouds ??= []).push(layer);
+      return true;
+    }
+    case "clear":
+      stated.clouds ??= [];
+      return true;
+    case "cavok":
+      stated.visibility ??= TEN_KILOMETERS;
+      stated.clouds ??= [];
+      stated.weather ??= [];
+      return true;
+    case "weather":
+      (stated.weather ??= []).push(group);
+      return true;
+    case "no-weather":
+      stated.weather ??= [];
+      return true;
+    case "other":
+      return false;
   }
-  const miles = MILES.exec(group);
-  if (miles) {
-    // Canada writes 1 1/2 as 11/2.
-    const fraction = miles[2] ? 0 : Number(miles[4]) / Number(miles[5]);
-    if (!(fraction < 1)) return false;
-    stated.visibility ??= visibilityOf(Number(miles[2] ?? miles[3] ?? 0) + fraction, miles[1]);
-    return true;
-  }
-  if (!KILOMETERS.test(group)) return false;
-  const sm = (parseInt(group, 10) * 1000) / M_PER_SM;
-  stated.visibility ??= visibilityOf(sm, "P");
-  return true;
-}
-
-function readLayer(stated: Stated, group: string): boolean {
-  const match = LAYER.exec(group);
-  if (!match) return false;
-  const baseFt = Number(match[2]) * 100;
-  const layer: CloudLayer = {
-    cover: match[1] === "///" ? null : (match[1] as CloudLayer["cover"]),
-    baseFt: Number.isNaN(baseFt) ? null : baseFt,
-    type: (match[3] as CloudLayer["type"] | undefined) ?? null,
-  };
-  if (layer.cover === null && layer.baseFt === null && layer.type === null) return true;
-  if (layer.baseFt === null ? isCeiling(layer) : layer.cover === null) stated.ceilingUnsure = true;
-  (stated.clouds ??= []).push(layer);
-  return true;
-}
-
-function readWord(stated: Stated, group: string): boolean {
-  if (CLEAR_SKIES.has(group)) stated.clouds ??= [];
-  else if (WEATHER.test(group)) (stated.weather ??= []).push(group);
-  else if (group === "NSW") stated.weather ??= [];
-  else if (group === "CB" || group === "TCU")
-    (stated.clouds ??= []).push({ cover: null, baseFt: null, type: group });
-  else if (group === "CAVOK") {
-    stated.visibility ??= TEN_KILOMETERS;
-    stated.clouds ??= [];
-    stated.weather ??= [];
-  } else return false;
-  return true;
 }
 
 /**
@@ -121,22 +68,22 @@ export function readConditionGroup(
 ): number {
   const group = groups[index]!;
   if (group.length <= 2 && WHOLE_MILES.test(group) && MILE_FRACTION.test(groups[index + 1] ?? ""))
-    return readVisibility(stated, group + groups[index + 1]) ? 2 : 0;
-  const startsWithDigit = group >= "0" && group < ":";
-  const read = startsWithDigit
-    ? readWind(stated, group, knotsAssumed) || readVisibility(stated, group) || readWindRange(stated, group)
-    : readLayer(stated, group) ||
-      readWord(stated, group) ||
-      readVisibility(stated, group) ||
-      readWind(stated, group, knotsAssumed) ||
-      readWindShear(stated, group) ||
-      NOT_OBSERVED.test(group);
-  return read ? 1 : 0;
+    return readGroup(stated, group + groups[index + 1], knotsAssumed) ? 2 : 0;
+  return readGroup(stated, group, knotsAssumed) ? 1 : 0;
 }
 
-/** A garbled group makes the element it resembles unknown, so that nothing better stands in for it. */
-export function doubtGarbledGroup(stated: Stated, group: string): void {
+/**
+ * The last resort for a group of no known shape, which is true when it can be understood after all.
+ * Otherwise the element that it resembles becomes unknown, so that nothing better stands in for it.
+ */
+export function readOddGroup(stated: Stated, group: string): boolean {
+  const pieces = group.split(SEAM);
+  const trial = nothingStated();
+  if (pieces.length > 1 && pieces.every((piece) => readGroup(trial, piece, false)))
+    return pieces.map((piece) => readGroup(stated, piece, false)).every(Boolean);
+
   if (LIKE_CEILING.test(group)) stated.ceilingUnsure = true;
   if (LIKE_WIND.test(group)) stated.wind ??= null;
   else if (LIKE_VISIBILITY.test(group)) stated.visibility ??= null;
+  return NOT_OBSERVED.test(group);
 }

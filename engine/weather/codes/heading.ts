@@ -8,6 +8,16 @@ const US_STATION = /^(?:K|P[AFGHOP]|T[IJ])/;
 /** Groups that a stray space has cut in two. */
 const CUT_GROUP = /\b(FEW|SCT|BKN|OVC|VV|PROB|FM) (?=\d)|(\d) (?=(?:KT|MPS|SM)\b)/g;
 
+/** Whatever `tidied` might change. Most reports have none of it. */
+const UNTIDY = /[^ -<>-Z]|  |(?:FEW|SCT|BKN|OVC|VV|PROB|FM) | (?:KT|MPS|SM)\b/;
+
+function tidied(raw: string): string {
+  return raw
+    .toUpperCase()
+    .replace(/[\s=]+/g, " ")
+    .replace(CUT_GROUP, "$1$2");
+}
+
 export interface Heading {
   groups: string[];
   stationId: string;
@@ -21,11 +31,7 @@ export interface Heading {
 
 /** Splits a METAR or TAF into groups and reads its station and time. */
 export function readHeading(raw: string, referenceMs: number): Heading {
-  const text = raw
-    .toUpperCase()
-    .replace(/[\s=]{2,}|[^\S ]|=/g, " ")
-    .replace(CUT_GROUP, "$1$2")
-    .trim();
+  const text = (UNTIDY.test(raw) ? tidied(raw) : raw).trim();
   const groups = text ? text.split(" ") : [];
   let next = 0;
   const skipPrefixes = (): void => {

@@ -12,7 +12,7 @@ const RUNWAY = String.raw`(?:RWYS?|RUNWAYS?) ?`;
 const AIRPORT = String.raw`(?:AD AP|AD|AP|ARPT|AERODROME|AIRPORT|(?:AD )?(?:AP )?ALL ${RUNWAY}|RWY ALL)`;
 const IS = String.raw` ?(?:IS |ARE |WILL BE |TEMPO |TEMPORARILY )*`;
 
-const SAYS_CLOSED = new RegExp(String.raw`\b(?:${CLOSED}|CLOSURE)`);
+const SAYS_CLOSED = /CLSD|\bCLOSED|\bCLOSURE|\bNOT AVBL/;
 const WHOLE_AIRPORT = new RegExp(`^${AIRPORT}${IS}${CLOSED}(.*)`);
 const WHOLE_RUNWAYS = new RegExp(
   `^(${RUNWAY}${END}(?:(?: ?[/,-] ?| AND )(?:${RUNWAY})?${END})*)${IS}${CLOSED}(.*)`,

@@ -1,6 +1,6 @@
 import type { TafPeriod } from "@/engine/core/reports";
 import { DAY_MS } from "@/engine/core/time";
-import { doubtGarbledGroup, readConditionGroup } from "./conditionGroups";
+import { readConditionGroup, readOddGroup } from "./conditionGroups";
 import { dayTimeMs, stampMs, twoDigitsAt } from "./dayTime";
 import type { Heading } from "./heading";
 import { nothingStated, type Stated } from "./stated";
@@ -10,8 +10,8 @@ const CHANGE = /^(?:FM\d|FM$|BEC|TEMP|INTER$|PROB)/;
 const FROM = /^FM\d{6}Z?$/;
 const CLOSING_REMARK = /^(?:RMK|(?:AMD|COR|LAST|NXT|LIMITED|AUTOMATED|F[NS]\d{5})$)/;
 /** Temperatures, pressure, and the military's coded icing and turbulence layers. */
-const NOT_NEEDED = /^(?:T[XN]?M?\d\d\/\d{2,4}Z|QNH\d{4}(?:INS)?|[56][\dX]\d{4})$/;
-const LONGEST_SPAN_MS = 2 * DAY_MS;
+const NOT_NEEDED = /^(?:T[XN]?M?\d\d\/\d{2,4}Z?|QNH\d{4}(?:INS)?|[56][\dX]\d{4})$/;
+const LONGEST_SPAN_MS = 3 * DAY_MS;
 
 export interface Span {
   fromMs: number;
@@ -21,7 +21,7 @@ export interface Span {
 /** One line of a TAF, as written. */
 export interface ChangeGroup {
   kind: TafPeriod["kind"];
-  /** Null when its time cannot be read. An FM group's span is its one instant. */
+  /** Null when its time is unreadable or mistyped. An FM group's span is its one instant. */
   span: Span | null;
   probabilityPercent: number | null;
   stated: Stated;
@@ -37,6 +37,16 @@ export function readSpan(group: string | undefined, referenceMs: number): Span |
   return toMs !== null && toMs >= fromMs && toMs - fromMs <= LONGEST_SPAN_MS ? { fromMs, toMs } : null;
 }
 
+const overlaps = (span: Span, validity: Span): boolean =>
+  span.fromMs <= validity.toMs && span.toMs >= validity.fromMs;
+
+/** An amendment may keep a line that has just passed, but not after one that has yet to. */
+function isMistyped(span: Span, validity: Span, earlier: ChangeGroup[]): boolean {
+  if (overlaps(span, validity)) return false;
+  const justPassed = span.toMs < validity.fromMs && span.toMs > validity.fromMs - DAY_MS / 2;
+  return !justPassed || earlier.slice(1).some((change) => change.span && change.span.fromMs > span.toMs);
+}
+
 function kindOf(word: string): ChangeGroup["kind"] {
   if (word.startsWith("FM")) return "FM";
   if (word.startsWith("BEC")) return "BECMG";
@@ -47,7 +57,7 @@ function kindOf(word: string): ChangeGroup["kind"] {
 /** Reads the words and time that open a change group into `change`, and returns the index after them. */
 function readOpening(change: ChangeGroup, groups: string[], start: number, validity: Span): number {
   const word = groups[start]!;
-  let next = start + 1;
+  let next = SPAN.test(word) ? start : start + 1;
   change.kind = kindOf(word);
   if (change.kind === "PROB") {
     change.probabilityPercent = parseInt(word.slice(4), 10) || null;
@@ -61,9 +71,15 @@ function readOpening(change: ChangeGroup, groups: string[], start: number, valid
     span = readSpan(groups[next], validity.fromMs);
     if (span) next++;
   }
-  // An amendment may keep a group that has passed, but one far outside the validity is mistyped.
-  change.span = span && span.fromMs <= validity.toMs && span.toMs > validity.fromMs - DAY_MS ? span : null;
+  change.span = span;
   return next;
+}
+
+/** A span with no word before it follows a mistyped one, such as TENPO, and opens a line too. */
+function opensLine(group: string, validity: Span): boolean {
+  if (group.charAt(4) !== "/") return CHANGE.test(group);
+  const span = readSpan(group, validity.fromMs);
+  return span !== null && overlaps(span, validity);
 }
 
 /** The lines of a TAF from `start` to its closing remarks. What cannot be read goes to `unreadGroups`. */
@@ -79,23 +95,26 @@ export function readChangeGroups(
     const first = index;
     const stated = nothingStated();
     const change: ChangeGroup = { kind: "BASE", span: validity, probabilityPercent: null, stated, raw: "" };
-    if (changes.length > 0) index = readOpening(change, groups, index, validity);
+    if (changes.length > 0) {
+      index = readOpening(change, groups, index, validity);
+      if (change.span && isMistyped(change.span, validity, changes)) change.span = null;
+    }
     if (!change.span) unreadGroups.push(groups.slice(first, index).join(" "));
 
-    // A military line may end with a remark such as WND VRB05KT AFT 0702.
-    let inRemark = false;
-    while (index < groups.length && !CHANGE.test(groups[index]!) && !CLOSING_REMARK.test(groups[index]!)) {
+    let remark = "";
+    for (; index < groups.length; index++) {
       const group = groups[index]!;
-      inRemark ||= group === "WND";
-      const taken = inRemark ? 0 : readConditionGroup(stated, groups, index, knotsAssumed);
-      if (taken === 0 && !NOT_NEEDED.test(group)) {
-        if (!inRemark) doubtGarbledGroup(stated, group);
-        unreadGroups.push(group);
-      }
-      index += taken || 1;
+      const taken = remark ? 0 : readConditionGroup(stated, groups, index, knotsAssumed);
+      if (taken > 0) index += taken - 1;
+      else if (NOT_NEEDED.test(group)) continue;
+      else if (opensLine(group, validity) || CLOSING_REMARK.test(group)) break;
+      // A military line may end with a remark such as WND VRB05KT AFT 0702.
+      else if (remark || group === "WND") remark += ` ${group}`;
+      else if (!readOddGroup(stated, group)) unreadGroups.push(group);
     }
+    if (remark) unreadGroups.push(remark.trim());
     change.raw = groups.slice(first, index).join(" ");
     changes.push(change);
-  } while (index < groups.length && CHANGE.test(groups[index]!));
+  } while (index < groups.length && !CLOSING_REMARK.test(groups[index]!));
   return changes;
 }
