@@ -1,3 +1,5 @@
+import { useIsFocused } from "expo-router";
+import { useState } from "react";
 import type { Saved } from "@/engine/core/records";
 import { twoDigits } from "@/engine/core/wording";
 import type { CalendarDate } from "@/engine/records/logbook/dates";
@@ -13,10 +15,13 @@ export function localDate(time = new Date()): CalendarDate {
   return `${time.getFullYear()}-${twoDigits(time.getMonth() + 1)}-${twoDigits(time.getDate())}`;
 }
 
-/** Null until the logbook has been read. */
+/** Null until the logbook has been read. A covered screen keeps its list, so an import does not re-sort it for every batch. */
 export function useLogEntries(): Saved<LogEntry>[] | null {
   const entries = useRecords(logEntries);
-  return useIsOpened(logEntries) ? entries : null;
+  const latest = useIsOpened(logEntries) ? entries : null;
+  const [shown, setShown] = useState(latest);
+  if (useIsFocused() && shown !== latest) setShown(latest);
+  return shown;
 }
 
 /** Undefined until the logbook has been read. */

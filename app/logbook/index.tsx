@@ -1,4 +1,4 @@
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import { memo, useMemo, useState, type ReactElement } from "react";
 import { PageFrame } from "@/components/common/Page";
 import { EntryRow } from "@/components/logbook/EntryRow";
@@ -66,10 +66,7 @@ const Flights = memo(function Flights({ entries }: { entries: Entries }): ReactE
 });
 
 export default function LogbookScreen(): ReactElement {
-  const latest = useLogEntries();
-  // While an import covers this page, it is not sorted and totaled again for every batch.
-  const [entries, setEntries] = useState(latest);
-  if (useIsFocused() && entries !== latest) setEntries(latest);
+  const entries = useLogEntries();
   return (
     <PageFrame title="Logbook" action={<IconButton name="add" label="New Entry" onPress={addEntry} />}>
       {entries ? <Flights entries={entries} /> : <Message text="Opening the logbook…" />}
