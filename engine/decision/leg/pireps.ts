@@ -1,0 +1,69 @@
+import { PIREP_INTENSITIES, type Pirep, type PirepIntensity } from "@/engine/core/reports";
+import { MINUTE_MS } from "@/engine/core/time";
+import { numberText, zuluText } from "@/engine/core/wording";
+import type { Check } from "@/engine/decision/check";
+import { isFreshMs } from "@/engine/decision/freshness";
+import { oncePerPair } from "@/engine/decision/memo";
+import { timeAlong } from "@/engine/decision/plan/legTime";
+import type { Plan, PlannedLeg } from "@/engine/decision/plan/types";
+import { passingOf, toVector, type Course } from "@/engine/decision/route/course";
+
+const WITHIN = { distanceNm: 25, heightFt: 3000, timeMs: 90 * MINUTE_MS };
+const STRONG: Partial<Record<PirepIntensity, string>> = { MOD: "moderate", SEV: "severe", EXTRM: "extreme" };
+
+const isStrong = ({ intensity }: Pirep): boolean =>
+  intensity !== null && PIREP_INTENSITIES.indexOf(intensity) >= PIREP_INTENSITIES.indexOf("MOD");
+
+const notableBeside = oncePerPair((course: Course, pireps: Pirep[]) =>
+  pireps.flatMap((pirep) => {
+    const passing =
+      (pirep.urgent || isStrong(pirep)) &&
+      passingOf(course, toVector(pirep.lat, pirep.lon), WITHIN.distanceNm);
+    return passing ? [{ pirep, passing, observedMs: Date.parse(pirep.observedAt) }] : [];
+  }),
+);
+
+function pirepWords(pirep: Pirep): string {
+  const hazard =
+    isStrong(pirep) && pirep.type !== "other" ? ` of ${STRONG[pirep.intensity!]} ${pirep.type}` : "";
+  const height = pirep.altitudeFt === null ? "" : ` at ${numberText(pirep.altitudeFt)} ft`;
+  return `${pirep.urgent ? "Urgent pilot" : "Pilot"} report${hazard}${height}`;
+}
+
+export function pirepChecks({ question, sources }: Plan, leg: PlannedLeg): Check[] {
+  const { data: pireps, fetchedAt } = question.weather.pireps;
+  const checks: Check[] = [];
+  for (const { pirep, passing, observedMs } of pireps ? notableBeside(leg.course, pireps) : []) {
+    const timeMs = timeAlong(leg, passing.abeamNm);
+    const apartFt = Math.abs((pirep.altitudeFt ?? leg.cruiseAltFt) - leg.cruiseAltFt);
+    if (apartFt > WITHIN.heightFt || timeMs - observedMs > WITHIN.timeMs) continue;
+    if (!isFreshMs(observedMs, question.nowMs, Infinity)) continue;
+    checks.push({
+      item: "pirep",
+      status: "caution",
+      timeMs,
+      text: () =>
+        `${pirepWords(pirep)}, ${numberText(passing.distanceNm)} NM off the course at ${zuluText(observedMs)}`,
+      receipt: () => ({
+        source: "PIREP",
+        raw: pirep.raw,
+        distanceNm: passing.distanceNm,
+        reportedAt: pirep.observedAt,
+      }),
+    });
+  }
+  // No report made so far can bear on a later leg.
+  if (leg.startMs - question.nowMs > WITHIN.timeMs) return checks;
+  const problem = sources.problems.pireps;
+  if (!problem && checks.length > 0) return checks;
+  return checks.concat({
+    item: "pirep",
+    status: problem ? "unknown" : "pass",
+    text: () => (problem ? `Pilot reports ${problem}` : "No urgent, moderate or worse pilot report"),
+    receipt: () => ({
+      source: "PIREPs",
+      reportedAt: fetchedAt ?? undefined,
+      note: "A report counts within 25 NM, 3,000 ft and 90 minutes of your passing.",
+    }),
+  });
+}
