@@ -41,3 +41,15 @@ export function feedFace<T>(feed: Feed<T>, nowMs: number, read: (data: T) => Fac
   if (isOldCopy(feed, nowMs)) return oldFace(face, fetchedAtMs, nowMs);
   return { ...face, status: { text: ageText(fetchedAtMs, nowMs), tone: "muted" } };
 }
+
+export const NO_AIRPORT: Face = { value: DASH, tone: "muted", lines: ["No airport is near this place"] };
+
+/** A count of hazards. When some could not be checked it is "at least", and never 0. */
+export function countFace(count: number, complete: boolean, lines: Face["lines"]): Face {
+  if (complete) return { value: String(count), tone: count > 0 ? "caution" : "ink", lines };
+  return {
+    value: count > 0 ? `${count}+` : DASH,
+    tone: "caution",
+    lines: ["Not all could be checked", ...(count > 0 ? (lines ?? []) : [])],
+  };
+}

@@ -1,0 +1,46 @@
+import type { ComponentType, ReactElement } from "react";
+import { View } from "react-native";
+import { useFocusPlace } from "@/hooks/useFocusPlace";
+import { TileFace, type TileProps } from "./TileFace";
+import { DashboardTile, LogbookTile } from "./tiles/FlyingTiles";
+import { AdvisoriesTile, PirepsTile } from "./tiles/HazardTiles";
+import { DensityAltitudeTile, StationTile } from "./tiles/AirportTiles";
+import { TOOLS, type ToolId } from "./tools";
+import { tileFrame, useGrid } from "./useBoard";
+import { ADD_A_PLACE, addPlace, useOpenTool } from "./useOpenTool";
+
+const LIVE_TILES: Partial<Record<ToolId, ComponentType<TileProps>>> = {
+  station: StationTile,
+  "density-altitude": DensityAltitudeTile,
+  advisories: AdvisoriesTile,
+  pireps: PirepsTile,
+  dashboard: DashboardTile,
+  logbook: LogbookTile,
+};
+
+export function BoardGrid({ onEdit }: { onEdit(): void }): ReactElement {
+  const grid = useGrid();
+  const place = useFocusPlace();
+  const openTool = useOpenTool();
+  return (
+    <View style={{ height: grid.height }}>
+      {grid.tiles.map((placed) => {
+        const { toolId, size } = placed;
+        const tile = {
+          tool: TOOLS[toolId],
+          size,
+          frame: tileFrame(placed, grid),
+          onPress: () => openTool(toolId),
+          onLongPress: onEdit,
+        };
+        if (tile.tool.needsPlace && !place) {
+          return (
+            <TileFace key={toolId} tile={{ ...tile, onPress: () => void addPlace() }} lines={[ADD_A_PLACE]} />
+          );
+        }
+        const Live = LIVE_TILES[toolId];
+        return Live ? <Live key={toolId} {...tile} /> : <TileFace key={toolId} tile={tile} />;
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { TileFace, type TileProps } from "@/components/board/TileFace";
+import { NEARBY_ADVISORY_NM } from "@/engine/weather/nearby";
+import { useFocusPlace } from "@/hooks/useFocusPlace";
+import { PIREP_RADIUS_NM, useNearbyAdvisories, useNearbyPireps } from "@/hooks/useHazards";
+import { useNow } from "@/hooks/useNow";
+import { HAZARD_TITLES, pirepTitle } from "@/utils/hazardText";
+import { countFace, feedFace } from "./faces";
+
+export function AdvisoriesTile(tile: TileProps): ReactElement {
+  const face = feedFace(useNearbyAdvisories(useFocusPlace()), useNow(), ({ nearby, gaps }) =>
+    countFace(nearby.length, gaps.length === 0, [
+      `Within ${NEARBY_ADVISORY_NM} NM`,
+      ...new Set(nearby.map(({ advisory }) => HAZARD_TITLES[advisory.hazard])),
+    ]),
+  );
+  return <TileFace tile={tile} {...face} />;
+}
+
+export function PirepsTile(tile: TileProps): ReactElement {
+  const face = feedFace(useNearbyPireps(useFocusPlace()), useNow(), (pireps) => {
+    const urgentCount = pireps.filter(({ urgent }) => urgent).length;
+    return {
+      value: String(pireps.length),
+      tone: urgentCount > 0 ? "bad" : "ink",
+      lines: [
+        `Within ${PIREP_RADIUS_NM} NM`,
+        urgentCount > 0 && `${urgentCount} urgent`,
+        ...pireps.slice(0, 4).map(pirepTitle),
+      ],
+    };
+  });
+  return <TileFace tile={tile} {...face} />;
+}
