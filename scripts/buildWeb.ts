@@ -1,6 +1,3 @@
-import { execSync } from "node:child_process";
+import { buildWebApp } from "./build/webApp";
 
-execSync("npx expo export --platform web --output-dir dist/web", {
-  stdio: "inherit",
-  env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-});
+void buildWebApp();

@@ -1,4 +1,4 @@
-import type { FeedFailure } from "@/engine/core/feed";
+import type { Feed, FeedFailure } from "@/engine/core/feed";
 import { MINUTE_MS } from "@/engine/core/time";
 import { UPSTREAMS, type UpstreamName } from "./upstreams";
 
@@ -42,13 +42,17 @@ export interface BackendOptions {
   log?: (line: string) => void;
 }
 
+export interface FeedHealth extends Omit<Feed<unknown>, "data"> {
+  loading?: boolean;
+}
+
 /** What every feed and route is built on. */
 export interface Backend
   extends Required<Omit<BackendOptions, "fetch" | "sample">>, Pick<BackendOptions, "sample"> {
   /** The body of a 2xx reply, empty for a 204. Anything else throws. */
   ask(upstream: UpstreamName, path: string, options?: AskOptions): Promise<Buffer>;
   /** The state of each shared feed, by name, for the health route. */
-  health: Map<string, () => { fetchedAt: string | null; failure: FeedFailure | null }>;
+  health: Map<string, () => FeedHealth>;
   /** Aborted at shutdown; timers and open files listen to it. */
   closed: AbortSignal;
   close(): void;

@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import { failedFeed, keepLastGood, type Feed } from "@/engine/core/feed";
 import { MINUTE_MS, toIso } from "@/engine/core/time";
-import { FeedError, type Backend } from "@/server/backend";
+import { FeedError, type Backend, type FeedHealth } from "@/server/backend";
 
 const FIRST_RETRY_MS = 15_000;
 const LONGEST_RETRY_MS = 5 * MINUTE_MS;
@@ -17,7 +17,21 @@ interface FeedOptions<T> {
 
 export type SharedFeed<T> = (longestWaitMs?: number) => Promise<Feed<T>>;
 
-function cachedLoader<T>(backend: Backend, { name, refreshMs, load }: FeedOptions<T>) {
+const CAUSES: Record<string, string> = {
+  TimeoutError: "no answer in time",
+  SyntaxError: "the reply is not whole JSON",
+  ValiError: "the reply is in an unknown shape",
+};
+
+/** A network failure carries a code, such as ENOTFOUND. */
+function causeOf({ name, cause }: Error): string {
+  return CAUSES[name] ?? (cause as NodeJS.ErrnoException | undefined)?.code ?? name;
+}
+
+function cachedLoader<T>(
+  backend: Backend,
+  { name, refreshMs, load }: FeedOptions<T>,
+): { read: SharedFeed<T>; state: () => FeedHealth } {
   let held: Feed<T> | undefined;
   let refreshing: Promise<void> | undefined;
   let dueAtMs = -Infinity;
@@ -32,7 +46,7 @@ function cachedLoader<T>(backend: Backend, { name, refreshMs, load }: FeedOption
     } catch (error) {
       const failure = error instanceof FeedError ? error.failure : "unavailable";
       // Other errors can quote a URL or a reply, and so what somebody asked about.
-      const cause = error instanceof FeedError ? error.message : (error as Error).name;
+      const cause = error instanceof FeedError ? error.message : causeOf(error as Error);
       if (failure === "unavailable") backend.log(`${name} failed: ${cause}`);
       held = keepLastGood(failedFeed(failure), held);
       dueAtMs = backend.nowMs() + retryMs;
@@ -51,7 +65,14 @@ function cachedLoader<T>(backend: Backend, { name, refreshMs, load }: FeedOption
     return held && !refreshing ? held : keepLastGood(failedFeed("timeout"), held);
   };
 
-  return { read, state: () => ({ fetchedAt: held?.fetchedAt ?? null, failure: held?.failure ?? null }) };
+  return {
+    read,
+    state: () => ({
+      fetchedAt: held?.fetchedAt ?? null,
+      failure: held?.failure ?? null,
+      loading: !!refreshing,
+    }),
+  };
 }
 
 /**
@@ -70,7 +91,10 @@ interface KeyedOptions<T> extends Omit<FeedOptions<T>, "load"> {
 }
 
 /** A shared feed for each airport, cell or frame. Keys stay in memory and are never logged. */
-export function keyedFeed<T>(backend: Backend, options: KeyedOptions<T>) {
+export function keyedFeed<T>(
+  backend: Backend,
+  options: KeyedOptions<T>,
+): (key: string, longestWaitMs?: number) => Promise<Feed<T>> {
   const feeds = new LRUCache<string, SharedFeed<T>>({
     max: options.maxKeys,
     memoMethod: (key) => {
@@ -82,5 +106,5 @@ export function keyedFeed<T>(backend: Backend, options: KeyedOptions<T>) {
       return read;
     },
   });
-  return (key: string, longestWaitMs?: number): Promise<Feed<T>> => feeds.memo(key)(longestWaitMs);
+  return (key, longestWaitMs) => feeds.memo(key)(longestWaitMs);
 }

@@ -1,0 +1,4 @@
+import { runCommand } from "@/server/command";
+import { buildWebApp } from "./build/webApp";
+
+runCommand(["--doctor", ...process.argv.slice(2)], buildWebApp);
