@@ -145,7 +145,7 @@ export function BoardEditor(): ReactElement {
     <GestureHandlerRootView style={styles.root}>
       <ScrollArea maxWidth={WIDE_WIDTH}>
         <TextAction title="Add a Tile" onPress={() => router.push("/board/add")} />
-        <Note text="Drag a tile or use its arrows. Press its size to change it." />
+        <Note text="Drag tiles, or press their arrows and sizes." />
         <View style={[styles.grid, { height: grid.height }]}>
           {grid.tiles.map(({ toolId }, index) => (
             <EditableTile

@@ -83,7 +83,7 @@ export const TOOLS = {
   ...group(
     "Weather",
     {
-      forecast: ["Forecast", "48 hours and 10 days", "wb-sunny", "/weather/forecast"],
+      forecast: ["Forecast", "48 hours and 10 days", "date-range", "/weather/forecast"],
       radar: ["Radar", "Storms and their motion", "radar", "/weather/radar"],
       warnings: ["Warnings", "And watches, for your places", "crisis-alert", "/weather/warnings"],
     },

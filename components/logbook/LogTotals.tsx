@@ -19,13 +19,7 @@ export function LogTotals({ entries }: { entries: readonly LogEntry[] }): ReactE
   const [lastDays, setLastDays] = useState<number | null>(null);
   const today = localDate();
   const totals = useMemo(() => logTotals(entries, today, lastDays), [entries, today, lastDays]);
-  const readings = [
-    ["PIC", `${hoursText(totals.picHr)} h`],
-    ["Night", `${hoursText(totals.nightHr)} h`],
-    ["IFR", `${hoursText(totals.ifrHr)} h`],
-    ["Day Landings", numberText(totals.landingsDay)],
-    ["Night Landings", numberText(totals.landingsNight)],
-  ] as const;
+  const hours = { PIC: totals.picHr, Night: totals.nightHr, IFR: totals.ifrHr };
   return (
     <>
       <Headline
@@ -34,9 +28,13 @@ export function LogTotals({ entries }: { entries: readonly LogEntry[] }): ReactE
       />
       <Choices tabs caption="Totals" options={PERIODS} value={lastDays} onChange={setLastDays} />
       <Row>
-        {readings.map(([caption, value]) => (
-          <Reading key={caption} caption={caption} value={value} size="row" />
+        {Object.entries(hours).map(([caption, totalHr]) => (
+          <Reading key={caption} caption={caption} value={`${hoursText(totalHr)} h`} size="row" />
         ))}
+      </Row>
+      <Row>
+        <Reading caption="Day Landings" value={numberText(totals.landingsDay)} size="row" />
+        <Reading caption="Night Landings" value={numberText(totals.landingsNight)} size="row" />
       </Row>
     </>
   );

@@ -84,15 +84,23 @@ test.describe("calculators", { tag: "@pilot-tools" }, () => {
       ["Time", { Distance: "210", "Ground Speed": "140" }, "1 h 30 min"],
       ["Fuel", { Burn: "9", Time: "1:30" }, "13.5 gal"],
       [
-        "Heading",
+        "Wind",
         { Course: "090", "True Airspeed": "120", "Wind From": "045", "Wind Speed": "40" },
         /076°.*88 kt/,
       ],
-      ["Heading", { "Wind Speed": "200" }, "Cannot be flown"],
-      ["Wind", { Heading: "104", "True Airspeed": "165", Track: "94", "Ground Speed": "146" }, /33 kt.*154°/],
-      ["TAS", { "Calibrated Airspeed": "110", "Pressure Altitude": "7,000", Temperature: "16" }, "125 kt"],
+      ["Wind", { "Wind Speed": "200" }, "Cannot be flown"],
+      [
+        "Actual Wind",
+        { Heading: "104", "True Airspeed": "165", Track: "94", "Ground Speed": "146" },
+        /33 kt.*154°/,
+      ],
+      [
+        "Airspeed",
+        { "Calibrated Airspeed": "110", "Pressure Altitude": "7,000", Temperature: "16" },
+        "125 kt",
+      ],
     ]) {
-      await page.getByRole("tab", { name: mode }).click();
+      await page.getByLabel(mode, { exact: true }).click();
       await fill(page, figures);
       await expect(answer(page)).toContainText(expected);
     }
