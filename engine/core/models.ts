@@ -39,3 +39,32 @@ export interface GuidanceSet {
   /** In time order; empty for a station without guidance. */
   stepsFor(stationId: string): readonly GuidanceStep[];
 }
+
+export interface PressureLevel extends Wind {
+  pressureHpa: number;
+  /** Above sea level. */
+  heightFt: number;
+  tempC: number;
+}
+
+/** The model's pressure levels over one place. */
+export interface AirColumn {
+  runAt: IsoTime;
+  /** The model's own smoothed terrain. What it says of a level under this is extrapolated. */
+  groundFt: number;
+  /** In time order, each with its levels lowest first. */
+  times: { time: IsoTime; freezingLevelFt: number; levels: PressureLevel[] }[];
+}
+
+export const MODEL_HAZARDS = ["icing", "turbulence"] as const;
+export type ModelHazard = (typeof MODEL_HAZARDS)[number];
+
+export const HAZARD_HOURS_AHEAD = [0, 3, 6] as const;
+
+/** The worst that the DAFS model forecasts around one place, at one time. */
+export interface HazardColumn {
+  runAt: IsoTime;
+  validAt: IsoTime;
+  /** Eddy dissipation rate, or icing severity from 0 to 4. Null is missing, which is not smooth or clear. */
+  levels: { altitudeFt: number; value: number | null }[];
+}
