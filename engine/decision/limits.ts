@@ -2,7 +2,7 @@ import { numberText } from "@/engine/core/wording";
 
 export type Standing = "pass" | "caution" | "fail";
 
-const NEAR_SHARE = 0.1;
+export const NEAR_SHARE = 0.1;
 /** Absorbs floating-point error, so that a value at a limit is not past it. */
 const TOLERANCE = 1e-7;
 

@@ -153,7 +153,7 @@ export function advisoryChecks(plan: Plan, leg: PlannedLeg): Check[] {
       item: "advisory",
       subject: "advisories",
       name: "AIRMETs",
-      problem: "outside the lower 48 states are not in this app",
+      problem: "are not covered outside the lower 48 states",
     } as const;
     checks.push(confirmable(gap, confirmationFor(question, "advisories", leg.from.ident, leg.to.ident)));
   }

@@ -108,7 +108,7 @@ export function tfrChecks(plan: Plan, leg: PlannedLeg): Check[] {
 
   const problem = staysInUs(leg)
     ? (sources.problems.tfrs ?? unplacedProblem(tfrs!, leg, plan))
-    : "outside the US are not in this app";
+    : "are not covered outside the US";
   const closing: Check = problem
     ? confirmable(
         { item: "tfr", subject: "notams", name: "TFRs", problem },

@@ -1,0 +1,174 @@
+import type { Fix, TripQuestion, Verdict } from "@/engine/core/assessment";
+import { verdictOf, type Check } from "@/engine/decision/check";
+import { planTrip } from "@/engine/decision/plan/planTrip";
+import type { Plan } from "@/engine/decision/plan/types";
+import { altitudeChange, calmerAltitudes } from "./altitudeChange";
+import { levelsFor } from "./altitudes";
+import { followedBy, listText, type Change } from "./change";
+import { fuelChange } from "./fuelChange";
+import { reroutes } from "./reroutes";
+import { FINEST_STEP_MIN, nearestDepartureMs, timeChange } from "./timeChange";
+import {
+  allChecks,
+  awaitsPilot,
+  blocks,
+  createTrial,
+  planOf,
+  runToEnd,
+  type Goal,
+  type Steps,
+} from "./trial";
+
+const RANK: Record<Verdict, number> = { "no-go": 0, caution: 1, go: 2 };
+const COMBINED_STEP_MIN = 20;
+const FLYABLE_STEP_MIN = 60;
+
+/** The changes other than time, worked out once for both goals. */
+interface Options {
+  plan: Plan;
+  calmer: Change | null;
+  /** Each list is one kind of change, the smallest first. */
+  singles: Change[][];
+  routes: Change[];
+}
+
+const fuelled = (question: TripQuestion, change: Change | null): Change | null =>
+  followedBy(change, fuelChange(question, change?.trip ?? question.trip));
+
+function* gatherOptions(plan: Plan): Steps<Options> {
+  const { question, legs } = plan;
+  const calmer = yield* calmerAltitudes(plan);
+  const movedFt = (altitudesFt: number[]): number =>
+    legs.reduce((sumFt, { cruiseAltFt }, index) => sumFt + Math.abs(altitudesFt[index]! - cruiseAltFt), 0);
+  // Another level also brings another wind, and so other times and fuel.
+  const levels = levelsFor(plan)
+    .sort((a, b) => movedFt(a) - movedFt(b))
+    .map((each) => altitudeChange(plan, each));
+  yield;
+  const fuel = [fuelChange(question, question.trip), fuelChange(question, question.trip, true)];
+  const routes = yield* reroutes(question);
+  const byRoute = routes.map((route) => [route.kind === "fuel-stop" ? fuelled(question, route) : route]);
+  const singles = [fuel, [calmer, ...levels], ...byRoute].map((each) =>
+    each.filter((change): change is Change => change !== null),
+  );
+  return { plan, calmer, singles, routes };
+}
+
+function* singleChanges({ plan, singles }: Options, goal: Goal): Steps<Change[]> {
+  const found: Change[] = [];
+  const stepMin = goal === "clear" ? FINEST_STEP_MIN : FLYABLE_STEP_MIN;
+  const timesMs: number[] = [];
+  for (const direction of [1, -1] as const) {
+    const timeMs = yield* nearestDepartureMs(plan, { goal, stepMin, direction });
+    if (timeMs !== null) timesMs.push(timeMs);
+  }
+  timesMs.sort((a, b) => Math.abs(a - plan.departureMs) - Math.abs(b - plan.departureMs));
+  const obstacleTo = createTrial(plan.question, goal);
+  for (const ofOneKind of singles) {
+    for (const change of ofOneKind) {
+      yield;
+      if (obstacleTo(change.trip)) continue;
+      found.push(change);
+      break;
+    }
+  }
+  const byTime = timesMs.map((timeMs) => timeChange(plan, plan.question.trip, timeMs));
+  const keepsRoute = ({ kind }: Change): boolean => kind === "fuel" || kind === "altitude";
+  return [...found.filter(keepsRoute), ...byTime, ...found.filter((change) => !keepsRoute(change))];
+}
+
+/** `base` with the fuel that it needs, at the planned time or else the nearest that reaches the goal. */
+function* completed({ plan }: Options, base: Change | null, goal: Goal): Steps<Change | null> {
+  const { question } = plan;
+  const now = fuelled(question, base);
+  if (!now) return null;
+  yield;
+  if (!createTrial(question, goal)(now.trip)) return now;
+
+  const from = planOf(question, base?.trip ?? question.trip);
+  const tripAt =
+    now === base ? undefined : (trip: Change["trip"]) => fuelChange(question, trip)?.trip ?? trip;
+  const stepMin = goal === "clear" ? COMBINED_STEP_MIN : FLYABLE_STEP_MIN;
+  const laterMs = yield* nearestDepartureMs(from, { goal, stepMin, direction: 1, tripAt });
+  const withinMs = laterMs === null ? undefined : laterMs - plan.departureMs;
+  const timeMs =
+    (yield* nearestDepartureMs(from, { goal, stepMin, direction: -1, tripAt, withinMs })) ?? laterMs;
+  if (timeMs === null) return null;
+  const retimed = followedBy(base, timeChange(plan, from.question.trip, timeMs));
+  return tripAt ? fuelled(question, retimed) : retimed;
+}
+
+/** Fewest changes first: fuel and time, then altitude too, and only then another route. */
+function* combinedChange(options: Options, goal: Goal): Steps<Change | null> {
+  const { plan, calmer, routes } = options;
+  const onRoute =
+    (yield* completed(options, null, goal)) ?? (calmer && (yield* completed(options, calmer, goal)));
+  if (onRoute) return onRoute;
+  for (const route of routes) {
+    const lifted = calmer && (yield* calmerAltitudes(planOf(plan.question, route.trip)));
+    const change =
+      (yield* completed(options, route, goal)) ??
+      (lifted && (yield* completed(options, followedBy(route, lifted), goal)));
+    if (change) return change;
+  }
+  return null;
+}
+
+function* proved(question: TripQuestion, changes: Change[]): Steps<Fix[]> {
+  const fixes: Fix[] = [];
+  for (const { kind, words, trip } of changes) {
+    yield;
+    const text = listText(words).replace(/^./, (letter) => letter.toUpperCase());
+    fixes.push({ ...verdictOf(allChecks(planOf(question, trip))), kind, text, trip });
+  }
+  return fixes;
+}
+
+/** No change of plan helps an unfit pilot, or lifts a Caution that also waits for the pilot's word. */
+function canImprove(checks: Check[]): boolean {
+  if (checks.some(({ item, status }) => item === "imsafe" && status === "fail")) return false;
+  const { verdict } = verdictOf(checks);
+  return verdict === "no-go" || (verdict === "caution" && !checks.some(awaitsPilot));
+}
+
+/** The smallest change of each kind that improves the verdict, best first, each proved by judging the changed trip. */
+export function* findFixes(question: TripQuestion): Steps<Fix[]> {
+  const plan = planTrip(question);
+  const checks = allChecks(plan);
+  if (plan.legs.length === 0 || !canImprove(checks)) return [];
+  yield;
+  const options = yield* gatherOptions(plan);
+
+  const fixes = yield* proved(question, yield* singleChanges(options, "clear"));
+  const best = checks.some(awaitsPilot) ? "caution" : "go";
+  if (!fixes.some(({ verdict }) => verdict === best)) {
+    const combined = yield* combinedChange(options, "clear");
+    fixes.push(...(yield* proved(question, combined ? [combined] : [])));
+  }
+  if (checks.some((check) => blocks(check, "flyable"))) {
+    const lesser = (yield* singleChanges(options, "flyable")).filter(
+      ({ kind }) => !fixes.some((fix) => fix.kind === kind),
+    );
+    const combined = fixes.length + lesser.length === 0 ? yield* combinedChange(options, "flyable") : null;
+    fixes.push(...(yield* proved(question, combined ? [combined] : lesser)));
+  }
+  const before = RANK[verdictOf(checks).verdict];
+  return fixes
+    .filter(
+      (fix, index) =>
+        RANK[fix.verdict] > before && fixes.findIndex(({ text }) => text === fix.text) === index,
+    )
+    .sort((a, b) => RANK[b.verdict] - RANK[a.verdict]);
+}
+
+/** The waypoints of each other route that a fix might take. */
+export function fixRoutes(question: TripQuestion): string[][] {
+  if (!canImprove(allChecks(planTrip(question)))) return [];
+  return runToEnd(reroutes(question)).map(({ trip }) => trip.waypoints.map(({ ident }) => ident));
+}
+
+/** The airports off the planned route whose NOTAMs a fix would need. */
+export function fixAirports(question: TripQuestion): string[] {
+  const planned = question.trip.waypoints.map(({ ident }) => ident);
+  return [...new Set(fixRoutes(question).flat())].filter((ident) => !planned.includes(ident));
+}
