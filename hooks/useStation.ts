@@ -1,11 +1,20 @@
 import { useMemo } from "react";
 import type { Airport } from "@/engine/core/airports";
-import type { Feed } from "@/engine/core/feed";
-import type { Located, Metar, Taf } from "@/engine/core/reports";
-import { isStale } from "@/engine/weather/staleness";
-import { getMetar, getTaf } from "@/services/backend/weather";
+import type { Atis } from "@/engine/core/aviation";
+import { mapFeed, type Feed } from "@/engine/core/feed";
+import type { Position } from "@/engine/core/geometry";
+import type { Located, Metar, Notam, Taf } from "@/engine/core/reports";
+import { withinRadius, type Near } from "@/engine/weather/nearby";
+import { isStale, keepQuietStations } from "@/engine/weather/staleness";
+import type { FeedQuery } from "@/services/backend/request";
+import { getDatis, getMetar, getNotams, getTaf } from "@/services/backend/weather";
+import { allAirports } from "@/stores/packs";
+import { useAirports, usePack } from "./useAirports";
 import { useFeed } from "./useFeed";
 import { useNow } from "./useNow";
+
+export const NEARBY_STATION_NM = 60;
+const MOST_ASKED_AIRPORTS = 120;
 
 export interface StationObservation {
   /** Null while loading, after a failure, and for a field without a report: `metarFeed` says which. */
@@ -20,9 +29,15 @@ export interface StationWeather extends StationObservation {
   tafFeed: Feed<Located<Taf>[]>;
 }
 
+export type NearbyStation = Near<Located<Metar>> & { airport: Airport };
+
+function lastMetars(stationIds: string[]): FeedQuery<Located<Metar>[]> {
+  return { ...getMetar(stationIds), keepParts: keepQuietStations };
+}
+
 /** An airport's own METAR, for screens that have no use for its TAF. */
 export function useStationObservation(airport: Airport | null | undefined): StationObservation {
-  const metarFeed = useFeed(airport ? getMetar([airport.stationId]) : null);
+  const metarFeed = useFeed(airport ? lastMetars([airport.stationId]) : null);
   const nowMs = useNow();
   const metar = metarFeed.data?.[0] ?? null;
   return { metar, metarFeed, stale: metar !== null && isStale(metar, nowMs) };
@@ -33,4 +48,38 @@ export function useStationWeather(airport: Airport | null | undefined): StationW
   const tafFeed = useFeed(airport ? getTaf([airport.stationId]) : null);
   const tafs = useMemo(() => tafFeed.data ?? [], [tafFeed]);
   return { ...observation, tafs, tafFeed };
+}
+
+export function useAtis(airport: Airport): Feed<Atis[]> {
+  return useFeed(getDatis(airport.ident));
+}
+
+export function useNotams(airport: Airport): Feed<Notam[]> {
+  return useFeed(getNotams(airport.ident));
+}
+
+/** The airports around a place that report their weather, nearest first. Null when there is no airport at all. */
+export function useNearbyStations({ lat, lon }: Position): Feed<NearbyStation[]> | null {
+  const usAirports = useAirports();
+  const abroad = useMemo(
+    () => usAirports?.near({ lat, lon }, NEARBY_STATION_NM / 2).length === 0,
+    [usAirports, lat, lon],
+  );
+  const worldAirports = usePack(allAirports, abroad);
+  const index = abroad ? worldAirports : usAirports;
+  const byStation = useMemo(() => {
+    const around = index?.near({ lat, lon }, NEARBY_STATION_NM).map(({ airport }) => airport);
+    const reportable = around?.filter(({ stationId }) => /^[A-Z][A-Z\d]{3}$/.test(stationId));
+    return (
+      reportable && new Map(reportable.slice(0, MOST_ASKED_AIRPORTS).map((each) => [each.stationId, each]))
+    );
+  }, [index, lat, lon]);
+  const feed = useFeed(byStation?.size ? lastMetars([...byStation.keys()]) : null);
+  if (byStation?.size === 0) return null;
+  return mapFeed(feed, (metars) =>
+    withinRadius(metars, { lat, lon }, Infinity).flatMap((station) => {
+      const airport = byStation?.get(station.stationId);
+      return airport ? { ...station, airport } : [];
+    }),
+  );
 }

@@ -48,6 +48,11 @@ export interface PirepFiling {
   content: PirepContent;
 }
 
+/** A report as its device keeps it. It is queued while it has no outcome. */
+export interface OwnPirep extends Omit<PirepFiling, "id"> {
+  outcome: FilingOutcome | null;
+}
+
 const URGENT_REMARK = /\b(?:LLWS|TORNADO|FUNNEL|WATERSPOUT|HAIL|ASH|GR|FC|VA)\b/;
 
 const hundredsOfFeet = (heightFt: number): string => String(Math.round(heightFt / 100)).padStart(3, "0");

@@ -10,3 +10,12 @@ export function isStale({ observedAt }: Pick<Metar, "observedAt">, nowMs: number
   const ageMin = minutesSince(observedAt, nowMs);
   return !(ageMin <= STALE_AFTER_MIN && ageMin >= -MOST_AHEAD_MIN);
 }
+
+/** A part-time station drops out of the feed at night. Its last report stays, and grows stale. */
+export function keepQuietStations<Report extends Pick<Metar, "stationId">>(
+  latest: Report[],
+  earlier: Report[],
+): Report[] {
+  const reporting = new Set(latest.map(({ stationId }) => stationId));
+  return [...latest, ...earlier.filter(({ stationId }) => !reporting.has(stationId))];
+}

@@ -1,14 +1,14 @@
 import { Hono } from "hono";
 import { rateLimiter } from "hono-rate-limiter";
-import { bodyLimit } from "hono/body-limit";
+
 import { LRUCache } from "lru-cache";
 import { DAY_MS, MINUTE_MS } from "@/engine/core/time";
 import type { PirepFiling } from "@/engine/weather/pirepEncoding";
 import { pirepFilingRules } from "@/schemas/forms/pirep";
 import type { Backend } from "@/server/backend";
 import { fileWithFlightService, type FilingResult } from "@/server/feeds/flightService";
+import { callerKey } from "./limits";
 
-const MAX_BODY_BYTES = 4_000;
 const FILINGS_PER_CLIENT = { limit: 10, windowMs: 15 * MINUTE_MS };
 
 type Filing = { Variables: { filing: PirepFiling } };
@@ -20,7 +20,6 @@ export function pirepRoutes(backend: Backend): Hono {
 
   const filing = new Hono<Filing>().post(
     "/pireps",
-    bodyLimit({ maxSize: MAX_BODY_BYTES, onError: (context) => context.json({ error: "Too large." }, 413) }),
     async (context, next) => {
       try {
         context.set(
@@ -37,7 +36,7 @@ export function pirepRoutes(backend: Backend): Hono {
       ...FILINGS_PER_CLIENT,
       skipFailedRequests: true,
       skip: (context) => results.has(context.var.filing.id),
-      keyGenerator: (context) => (context.env as any)?.incoming?.socket.remoteAddress ?? "",
+      keyGenerator: callerKey(backend),
       message: { error: "Too many reports. Try again later." },
     }),
     async (context) => {

@@ -1,0 +1,33 @@
+import { useState } from "react";
+import uuid from "react-native-uuid";
+import type { Saved } from "@/engine/core/records";
+import { DAY_MS, toIso } from "@/engine/core/time";
+import type { OwnPirep, PirepContent } from "@/engine/weather/pirepEncoding";
+import { ownPireps } from "@/stores/pirepQueue";
+import { useNow } from "./useNow";
+import { useRecords } from "./useRecords";
+import { useWeatherSource } from "./useSettings";
+
+export const removeOwnPirep = ownPireps.remove;
+
+/** Those of the last day, and any still queued, newest first. Sample and live reports are never listed together. */
+export function useOwnPireps(): Saved<OwnPirep>[] {
+  const nowMs = useNow();
+  const { sample } = useWeatherSource();
+  return useRecords(ownPireps)
+    .filter(
+      (report) =>
+        report.sample === sample && (!report.outcome || nowMs - Date.parse(report.observedAt) < DAY_MS),
+    )
+    .sort((a, b) => Date.parse(b.observedAt) - Date.parse(a.observedAt));
+}
+
+/** Queues the form's report. A second press of the same form adds nothing. */
+export function useQueuePirep(): (content: PirepContent, observedAtMs: number) => void {
+  const [id] = useState(() => uuid.v4());
+  const { sample } = useWeatherSource();
+  return (content, observedAtMs) => {
+    if (!ownPireps.get(id))
+      ownPireps.save({ content, observedAt: toIso(observedAtMs), sample, outcome: null }, id);
+  };
+}

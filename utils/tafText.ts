@@ -1,0 +1,44 @@
+import type { Taf, TafPeriod } from "@/engine/core/reports";
+import { isTemporary } from "@/engine/weather/tafTimeline";
+import { zuluDayText } from "./hazardText";
+import { categoryLabel, type CategoryLabel } from "./reportText";
+
+/** "TEMPO" and the rest in words; empty for a period that simply prevails. */
+export function changeWords({ kind, probabilityPercent }: TafPeriod): string {
+  if (kind === "PROB") return probabilityPercent ? `${probabilityPercent}% chance` : "Chance";
+  return { BASE: "", FM: "", BECMG: "Becoming", TEMPO: "At times", INTER: "At times" }[kind];
+}
+
+/** When a period holds, as the end of a sentence that its start time begins. */
+export function periodEndText(period: TafPeriod, nowMs: number): string {
+  const until = `until ${zuluDayText(period.to, nowMs)}`;
+  return period.becomesBy ? `by ${zuluDayText(period.becomesBy, nowMs)}, ${until}` : until;
+}
+
+/** The periods that may still hold, in order of their start. The state before a BECMG lasts through its window. */
+export function periodsAhead({ periods }: Taf, nowMs: number): TafPeriod[] {
+  const lasting = periods.filter((period) => !isTemporary(period));
+  return periods
+    .map((period) => {
+      const next = isTemporary(period) ? undefined : lasting[lasting.indexOf(period) + 1];
+      return next?.becomesBy ? { ...period, to: next.becomesBy } : period;
+    })
+    .filter(({ from, to }) => from < to && Date.parse(to) > nowMs)
+    .sort((a, b) => Date.parse(a.from) - Date.parse(b.from));
+}
+
+/** The text cut into its lines, each with its category's color. Nothing is left out or reworded. */
+export function tafLines({ raw, periods }: Taf): { text: string; tone?: CategoryLabel["tone"] }[] {
+  const text = raw.replace(/\s+/g, " ").trim();
+  const starts = new Map<number, TafPeriod | undefined>([[0, undefined]]);
+  for (const period of periods) {
+    const start = period.raw ? text.indexOf(period.raw) : -1;
+    if (start > 0 && !starts.has(start)) starts.set(start, period);
+  }
+  return [...starts]
+    .sort(([a], [b]) => a - b)
+    .map(([start, period], index, lines) => ({
+      text: text.slice(start, lines[index + 1]?.[0]).trim(),
+      tone: period && categoryLabel(period).tone,
+    }));
+}
