@@ -4,12 +4,13 @@ import { flightTimerRecord, type FlightTimer } from "@/schemas/records/logbook";
 import { createSingleton } from "@/stores/singleton";
 import { useIsOpened, useSingleton } from "./useRecords";
 
-const IDLE: FlightTimer = { startedAt: null, stoppedAt: null, legIndex: 0, flight: null };
+const IDLE: FlightTimer = { startedAt: null, stoppedAt: null, legIndex: 0, startLegIndex: 0, flight: null };
 
 /** Kept as instants, so it runs on while the app is closed. It is never synced. */
 const timer = createSingleton("timer", flightTimerRecord, IDLE);
 
-export const startTimer = (): void => timer.change({ startedAt: toIso(Date.now()), stoppedAt: null });
+export const startTimer = (): void =>
+  timer.change({ startedAt: toIso(Date.now()), startLegIndex: timer.get().legIndex });
 export const stopTimer = (flight: FlightTimer["flight"]): void =>
   timer.change({ stoppedAt: toIso(Date.now()), flight });
 /** The time stopped counts as flown: this is for a Stop pressed by mistake. */

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, useMemo, useState, type ReactElement } from "react";
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { PageFrame } from "@/components/common/Page";
 import { EntryRow } from "@/components/logbook/EntryRow";
 import { LogTotals } from "@/components/logbook/LogTotals";
@@ -66,7 +66,7 @@ const Flights = memo(function Flights({ entries }: { entries: Entries }): ReactE
 });
 
 export default function LogbookScreen(): ReactElement {
-  const entries = useLogEntries();
+  const entries = useDeferredValue(useLogEntries());
   return (
     <PageFrame title="Logbook" action={<IconButton name="add" label="New Entry" onPress={addEntry} />}>
       {entries ? <Flights entries={entries} /> : <Message text="Opening the logbook…" />}

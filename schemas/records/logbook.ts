@@ -22,6 +22,7 @@ export const flightTimerRecord = v.object({
   stoppedAt: v.nullable(isoTime),
   /** The leg of the last trip that the dashboard shows. */
   legIndex: finite,
+  startLegIndex: finite,
   /** The logbook entry on offer, once the timer is stopped. */
   flight: v.nullable(logEntryRecord),
 });
