@@ -1,7 +1,10 @@
 import { useMemo } from "react";
+import type { AdvisoryList } from "@/engine/core/advisories";
 import { mapFeed, type Feed } from "@/engine/core/feed";
 import type { Position } from "@/engine/core/geometry";
 import type { Pirep } from "@/engine/core/reports";
+import { courseBetween } from "@/engine/decision/route/course";
+import { staysInLower48 } from "@/engine/decision/route/coverage";
 import {
   advisoriesByDistance,
   NEARBY_ADVISORY_NM,
@@ -22,6 +25,16 @@ export interface NearbyAdvisories {
   farther: NearAdvisory[];
   /** What the lists cannot vouch for, as sentences. With any, the count is "at least". */
   gaps: string[];
+}
+
+function gapsIn(lists: AdvisoryList[], place: Position, nowMs: number): string[] {
+  const covered = staysInLower48({ course: courseBetween(place, place), fromStop: null, toStop: null });
+  return [
+    !covered && "Outside the lower 48 states, some advisories are not in this app.",
+    lists.some(({ unreadCount }) => unreadCount > 0) && "Some advisories could not be read.",
+    lists.some(({ coveredUntil }) => coveredUntil !== null && Date.parse(coveredUntil) < nowMs) &&
+      "The AIRMETs held do not reach the present time.",
+  ].filter((gap) => gap !== false);
 }
 
 /** Nearest first. With no place, the feed stays pending. */
@@ -50,7 +63,7 @@ export function useNearbyAdvisories(place: Position | null | undefined): Feed<Ne
       data: {
         nearby: all.filter(({ distanceNm }) => distanceNm <= NEARBY_ADVISORY_NM),
         farther: all.filter(({ distanceNm }) => distanceNm > NEARBY_ADVISORY_NM),
-        gaps: lists.some(({ unreadCount }) => unreadCount > 0) ? ["Some advisories could not be read."] : [],
+        gaps: gapsIn(lists, place, nowMs),
       },
       fetchedAt: feeds.map(({ fetchedAt }) => fetchedAt!).sort()[0]!,
       failure,

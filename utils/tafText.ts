@@ -28,7 +28,7 @@ export function periodsAhead({ periods }: Taf, nowMs: number): TafPeriod[] {
 }
 
 /** The text cut into its lines, each with its category's color. Nothing is left out or reworded. */
-export function tafLines({ raw, periods }: Taf): { text: string; tone?: CategoryLabel["tone"] }[] {
+export function tafLines({ raw, periods }: Taf): { text: string; tone: CategoryLabel["tone"] | "ink" }[] {
   const text = raw.replace(/\s+/g, " ").trim();
   const starts = new Map<number, TafPeriod | undefined>([[0, undefined]]);
   for (const period of periods) {
@@ -39,6 +39,6 @@ export function tafLines({ raw, periods }: Taf): { text: string; tone?: Category
     .sort(([a], [b]) => a - b)
     .map(([start, period], index, lines) => ({
       text: text.slice(start, lines[index + 1]?.[0]).trim(),
-      tone: period && categoryLabel(period).tone,
+      tone: period ? categoryLabel(period).tone : "ink",
     }));
 }

@@ -51,7 +51,7 @@ export function TafRows({ taf, airport }: { taf: Taf; airport: Airport }): React
       ))}
       {periods.length === 0 ? <Type tone="caution">{`This TAF ${problem}.`}</Type> : null}
       <RawReport unreadGroups={taf.unreadGroups}>
-        {tafLines(taf).map(({ text, tone = "ink" }, index) => (
+        {tafLines(taf).map(({ text, tone }, index) => (
           <Span key={index} tone={periods.length > 0 ? tone : "muted"}>
             {index > 0 ? `\n${text}` : text}
           </Span>
