@@ -10,6 +10,12 @@ export const GO_NO_GO_ROUTE_ID = "go-no-go";
 export const saveRoute = routes.save;
 export const removeRoute = routes.remove;
 
+/** Changes the route as it is now stored, so that edits from two pages never undo each other. */
+export function changeRoute(id: string, change: (route: Route) => Route): void {
+  const route = routes.get(id);
+  if (route) routes.save(change(route), id);
+}
+
 export function useRoute(id: string | null | undefined): Saved<Route> | null {
   return useRecord(routes, id);
 }

@@ -12,9 +12,16 @@ export function withLegSettings(point: Waypoint, legStart: Waypoint | undefined)
   return changed;
 }
 
+/** A change of load at the first point would override the trip's own load, unseen. */
+export function asDeparture({ loadsLb: _changeOfLoad, ...point }: Waypoint): Waypoint {
+  return point;
+}
+
 /** The trip flown the other way. A stop's settings stay with its airport, and a leg's with its two ends. */
 export function reverseTrip<T extends Trip>(trip: T): T {
   if (trip.waypoints.length < 2) return trip;
-  const reversed = [...trip.waypoints].reverse();
+  const reversed = [...trip.waypoints]
+    .reverse()
+    .map((point, index) => (index === 0 ? asDeparture(point) : point));
   return { ...trip, waypoints: reversed.map((point, index) => withLegSettings(point, reversed[index + 1])) };
 }

@@ -83,3 +83,8 @@ export function weightAndBalance(profile: AircraftProfile, loadsLb: Loads, fuelG
   const withinLimits = problems.length === 0 && unplaced.length === 0;
   return { weightLb, cgIn, withinLimits, limits, problems, unplaced };
 }
+
+/** To a tenth, rounded up: rounding down would leave the aircraft overweight. */
+export function fuelToShedGal(overweightLb: number, fuelLbPerGal: number): number {
+  return Math.ceil((overweightLb / fuelLbPerGal) * 10 - TOLERANCE) / 10;
+}
