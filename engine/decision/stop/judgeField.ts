@@ -57,7 +57,7 @@ export function judgeField(plan: Plan, visit: FieldVisit): JudgedField {
 
   let sky = ceilingChecks(weather, limits.ceiling).concat(visibilityChecks(weather, limits.visibility));
   const quiet = sky.every(({ status }) => status === "pass" || status === "unknown");
-  const sign = quiet && earlySign(weather, limits);
+  const sign = quiet && earlySign(weather, limits, question.weather.airmets.data);
   if (sign) sky = [sign].concat(sky.filter(({ item, status }) => item !== sign.item || status !== "pass"));
 
   const checks = sky.concat(
