@@ -36,19 +36,13 @@ export function windText({ windDirDeg, windKt, gustKt }: ReportedWind, unit: Win
   return `${windDirDeg === null ? "Variable" : directionText(windDirDeg)} ${speedText(windKt, unit)}${gusts}`;
 }
 
-/** As pilots write it: "2 1/2", "3/4". Converted meters are cut, never rounded up, so 2.98 is not 3. */
+/** In decimals, since "1 1/2" looks like 11/2. Cut, never rounded up, so 2.98 is not 3. */
 function milesText(distanceSm: number): string {
-  const whole = Math.floor(distanceSm);
-  const denominator = [1, 2, 4, 8, 16].find((each) => Number.isInteger(distanceSm * each));
-  if (!denominator) {
-    const scale = whole > 0 ? 10 : 100;
-    return String(Math.floor(distanceSm * scale + 1e-9) / scale);
-  }
-  const fraction = `${(distanceSm - whole) * denominator}/${denominator}`;
-  return denominator === 1 ? String(whole) : whole > 0 ? `${whole} ${fraction}` : fraction;
+  const scale = distanceSm < 1 || Number.isInteger(distanceSm * 4) ? 100 : 10;
+  return String(Math.floor(distanceSm * scale + 1e-9) / scale);
 }
 
-/** "10+ SM", "2 1/2 SM" or "Under 1/4 SM". */
+/** "10+ SM", "2.5 SM" or "Under 0.25 SM". */
 export function visibilityText(conditions: Pick<Conditions, "visibilitySm" | "visibilityBound">): string {
   const { visibilitySm, visibilityBound } = conditions;
   if (visibilitySm === null) return DASH;
@@ -65,9 +59,7 @@ export function ceilingText({ ceilingFt, missing }: Pick<Conditions, "ceilingFt"
 
 function layerWords({ cover, baseFt, type }: CloudLayer): string {
   const height = baseFt === null ? "at an unknown height" : `${numberText(baseFt)} ft`;
-  return [cover ? COVERS[cover] : !type && "cloud", type && CLOUD_TYPES[type], height]
-    .filter(Boolean)
-    .join(" ");
+  return [COVERS[cover], type && CLOUD_TYPES[type], height].filter(Boolean).join(" ");
 }
 
 /** "Scattered 800 ft, overcast 1,200 ft" or "Clear". */

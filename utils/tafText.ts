@@ -1,7 +1,9 @@
 import type { Taf, TafPeriod } from "@/engine/core/reports";
+import { zuluText } from "@/engine/core/wording";
 import { isTemporary } from "@/engine/weather/tafTimeline";
-import { zuluDayText } from "./hazardText";
+import { clockText, weekdayText, zoneText } from "./localTime";
 import { categoryLabel, type CategoryLabel } from "./reportText";
+import { joinReadings } from "./unitText";
 
 /** "TEMPO" and the rest in words; empty for a period that simply prevails. */
 export function changeWords({ kind, probabilityPercent }: TafPeriod): string {
@@ -9,10 +11,15 @@ export function changeWords({ kind, probabilityPercent }: TafPeriod): string {
   return { BASE: "", FM: "", BECMG: "Becoming", TEMPO: "At times", INTER: "At times" }[kind];
 }
 
-/** When a period holds, as the end of a sentence that its start time begins. */
-export function periodEndText(period: TafPeriod, nowMs: number): string {
-  const until = `until ${zuluDayText(period.to, nowMs)}`;
-  return period.becomesBy ? `by ${zuluDayText(period.becomesBy, nowMs)}, ${until}` : until;
+/** "Wed 18:00 to Thu 02:00 CST", and for a BECMG when the change is complete. */
+export function periodTimesText({ from, to, becomesBy }: TafPeriod, timeZone: string): string {
+  const [fromMs, toMs] = [Date.parse(from), Date.parse(to)];
+  const [firstDay, lastDay] = [weekdayText(fromMs, timeZone), weekdayText(toMs, timeZone)];
+  const end = `${lastDay === firstDay ? "" : `${lastDay} `}${clockText(toMs, timeZone)} ${zoneText(toMs, timeZone)}`;
+  return joinReadings(
+    `${firstDay} ${clockText(fromMs, timeZone)} to ${end}`,
+    becomesBy && `By ${zuluText(Date.parse(becomesBy))}`,
+  );
 }
 
 /** The periods that may still hold, in order of their start. The state before a BECMG lasts through its window. */

@@ -8,7 +8,7 @@ import { HazardTabs } from "@/components/hazards/HazardTabs";
 import { Headline } from "@/components/ui/Headline";
 import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
-import { DASH } from "@/engine/core/wording";
+
 import { NEARBY_ADVISORY_NM, type NearAdvisory } from "@/engine/weather/nearby";
 import { useFocusPlace } from "@/hooks/useFocusPlace";
 import { useNearbyAdvisories, type NearbyAdvisories } from "@/hooks/useHazards";
@@ -16,10 +16,15 @@ import { useNearbyAdvisories, type NearbyAdvisories } from "@/hooks/useHazards";
 const row = (near: NearAdvisory): ReactElement => <AdvisoryRow key={near.advisory.id} {...near} />;
 
 function Advisories({ nearby, farther, gaps }: NearbyAdvisories): ReactElement {
-  const count = gaps.length === 0 ? String(nearby.length) : nearby.length > 0 ? `${nearby.length}+` : DASH;
+  const count = `${nearby.length}${gaps.length > 0 ? "+" : ""}`;
+  const unknown = nearby.length === 0 && gaps.length > 0;
   return (
     <>
-      <Headline value={count} lines={[`AIRMETs, SIGMETs and CWAs within ${NEARBY_ADVISORY_NM} NM`]} />
+      <Headline
+        size={unknown ? "figure" : "headline"}
+        value={unknown ? "Unknown" : count}
+        lines={["AIRMETs, SIGMETs and CWAs", `within ${NEARBY_ADVISORY_NM} NM`]}
+      />
       {gaps.map((gap) => (
         <Note key={gap} tone="caution" text={gap} />
       ))}

@@ -20,7 +20,7 @@ const CONTENTS = {
   clouds: "cloud cover, bases and tops, with icing and mountain obscuration AIRMETs",
   sfc: "surface visibility, weather and wind, with IFR and surface wind AIRMETs",
 };
-const HOURS = CHART_HOURS.map((hour) => ({ value: hour, title: String(hour) }));
+const HOURS = CHART_HOURS.map((hour) => ({ value: hour, title: `${hour} hours after issue` }));
 
 export default function GraphicalForecastScreen(): ReactElement {
   const place = useFocusPlace();
@@ -46,12 +46,7 @@ export default function GraphicalForecastScreen(): ReactElement {
         value={choice.product}
         onChange={(product) => choose({ product })}
       />
-      <Choices
-        caption="Hours After Issue"
-        options={HOURS}
-        value={choice.hour}
-        onChange={(hour) => choose({ hour })}
-      />
+      <ValuePicker caption="Time" options={HOURS} value={choice.hour} onChange={(hour) => choose({ hour })} />
       <Section>
         <FeedState feed={feed} what="the graphical forecast">
           {(picture) => (

@@ -109,7 +109,7 @@ export default function SubmitPirepScreen(): ReactElement {
         value={checked ? encodePirep(checked, toIso(observedAtMs(checked.minutesAgo))) : DASH}
         detail="A filed report is public, and other pilots will rely on it."
       />
-      <FormActions form={form} title="Submit" onSave={send} />
+      <FormActions form={{ ...form, dirty: false }} title="Submit" onSave={send} />
     </Page>
   );
 }

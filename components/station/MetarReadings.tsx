@@ -41,7 +41,7 @@ export function MetarReadings({ metar }: { metar: Metar }): ReactElement {
       {
         caption: "Ceiling",
         value: ceilingText(metar),
-        detail: metar.clouds.length > 0 ? skyText(metar) : "",
+        detail: skyText(metar).replace(DASH, ""),
       },
     ],
     [

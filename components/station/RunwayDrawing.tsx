@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { G, Path, Rect, Text as SvgText } from "react-native-svg";
+import Svg, { Circle, G, Path, Rect, Text as SvgText } from "react-native-svg";
 import type { FieldPoint, RunwayOutline } from "@/engine/airports/runwayLayout";
 import type { RunwayEnd } from "@/engine/core/airports";
 import { RADIANS_PER_DEGREE } from "@/engine/core/angles";
@@ -38,64 +38,65 @@ interface Marks {
   closedEnds: RunwayEnd[];
 }
 
-function Strip({
-  ends,
-  from,
-  to,
-  width,
-  favored,
-  closedEnds,
-}: Marks & { ends: RunwayEnd[]; from: Point; to: Point; width: number }): ReactElement {
-  const palette = usePalette();
+interface StripProps extends Marks {
+  ends: RunwayEnd[];
+  from: Point;
+  to: Point;
+}
+
+function Strip({ ends, from, to, width, favored, closedEnds }: StripProps & { width: number }): ReactElement {
+  const { ink, good, bad } = usePalette();
   const length = Math.hypot(to.x - from.x, to.y - from.y);
-  const angle = Math.atan2(to.y - from.y, to.x - from.x);
-  const colorOf = (end: RunwayEnd): string =>
-    palette[closedEnds.includes(end) ? "bad" : end === favored ? "good" : "ink"];
+  const angleDeg = Math.atan2(to.y - from.y, to.x - from.x) / RADIANS_PER_DEGREE;
   const isFavored = favored !== null && ends.includes(favored);
-  const color = ends.every((end) => closedEnds.includes(end))
-    ? palette.bad
-    : isFavored
-      ? palette.good
-      : palette.ink;
+  const color = ends.every((end) => closedEnds.includes(end)) ? bad : isFavored ? good : ink;
   return (
-    <>
-      <G transform={`translate(${from.x} ${from.y}) rotate(${angle / RADIANS_PER_DEGREE})`} stroke={color}>
-        <Rect
-          y={-width / 2}
-          width={length}
-          height={width}
-          fill={isFavored ? color : "none"}
-          strokeWidth={RULE_WIDTH}
-        />
-        {ends.map((end, index) =>
-          closedEnds.includes(end) ? (
-            <Path
-              key={end.id}
-              d={CLOSED_MARK}
-              stroke={palette.bad}
-              strokeWidth={2}
-              transform={`translate(${length * (index ? 0.85 : 0.15)} 0)`}
-            />
-          ) : null,
-        )}
-      </G>
-      {ends.map((end, index) => {
-        const along = index ? length + LABEL_GAP : -LABEL_GAP;
-        return (
-          <SvgText
+    <G transform={`translate(${from.x} ${from.y}) rotate(${angleDeg})`} stroke={color}>
+      <Rect
+        y={-width / 2}
+        width={length}
+        height={width}
+        fill={isFavored ? color : "none"}
+        strokeWidth={RULE_WIDTH}
+      />
+      {ends.map((end, index) =>
+        closedEnds.includes(end) ? (
+          <Path
             key={end.id}
-            {...LETTERING}
-            x={from.x + Math.cos(angle) * along}
-            y={from.y + Math.sin(angle) * along + LETTERING.fontSize / 3}
-            fill={colorOf(end)}
-            textDecoration={end === favored ? "underline" : "none"}
-          >
-            {end.id}
-          </SvgText>
-        );
-      })}
-    </>
+            d={CLOSED_MARK}
+            stroke={bad}
+            strokeWidth={2}
+            transform={`translate(${length * (index ? 0.8 : 0.2)} 0)`}
+          />
+        ) : null,
+      )}
+    </G>
   );
+}
+
+/** Each on a patch of background, since it may fall on another runway. */
+function EndNumbers({ ends, from, to, favored, closedEnds }: StripProps): ReactElement[] {
+  const { ink, good, bad, background } = usePalette();
+  const beyond = LABEL_GAP / Math.hypot(to.x - from.x, to.y - from.y);
+  return ends.map((end, index) => {
+    const share = index ? 1 + beyond : -beyond;
+    return (
+      <G
+        key={end.id}
+        transform={`translate(${from.x + (to.x - from.x) * share} ${from.y + (to.y - from.y) * share})`}
+      >
+        <Circle r={LETTERING.fontSize * 0.7} fill={background} />
+        <SvgText
+          {...LETTERING}
+          y={LETTERING.fontSize / 3}
+          fill={closedEnds.includes(end) ? bad : end === favored ? good : ink}
+          textDecoration={end === favored ? "underline" : "none"}
+        >
+          {end.id}
+        </SvgText>
+      </G>
+    );
+  });
 }
 
 interface RunwayDrawingProps extends Marks {
@@ -113,6 +114,12 @@ export function RunwayDrawing({
 }: RunwayDrawingProps): ReactElement {
   const { ink, muted } = usePalette();
   const place = fitted(outlines);
+  const strips = outlines.map(({ runway, thresholds }) => ({
+    ...marks,
+    ends: runway.ends,
+    from: place(thresholds[0]),
+    to: place(thresholds[1]),
+  }));
   return (
     <View accessible role="img" aria-label={summary} style={styles.square}>
       <Svg
@@ -124,15 +131,11 @@ export function RunwayDrawing({
         <SvgText {...LETTERING} x={-HALF_SIDE + 8} y={-HALF_SIDE + 35} fill={muted}>
           N
         </SvgText>
-        {outlines.map(({ runway, thresholds }) => (
-          <Strip
-            key={runway.id}
-            {...marks}
-            ends={runway.ends}
-            from={place(thresholds[0])}
-            to={place(thresholds[1])}
-            width={outlines.length > 3 ? 4 : 8}
-          />
+        {strips.map((strip, index) => (
+          <Strip key={index} {...strip} width={strips.length > 3 ? 4 : 8} />
+        ))}
+        {strips.map((strip, index) => (
+          <EndNumbers key={index} {...strip} />
         ))}
         {windFromDeg === null ? null : (
           <Path

@@ -8,19 +8,18 @@ import { zuluText } from "@/engine/core/wording";
 import { isNight } from "@/engine/navigation/sun";
 import { useNow } from "@/hooks/useNow";
 import { useUnits } from "@/hooks/useSettings";
-import { clockText, weekdayText, zoneText } from "@/utils/localTime";
+
 import { categoryLabel, conditionsText, summaryText } from "@/utils/reportText";
-import { changeWords, periodEndText, periodsAhead, tafLines } from "@/utils/tafText";
+import { changeWords, periodsAhead, periodTimesText, tafLines } from "@/utils/tafText";
 import { joinReadings } from "@/utils/unitText";
 import { RawReport } from "./RawReport";
 
 function PeriodRow({ period, airport }: { period: TafPeriod; airport: Airport }): ReactElement {
   const nowMs = useNow();
   const { reportWind } = useUnits();
-  const { timeZone } = airport;
+
   const fromMs = Date.parse(period.from);
   const { word, tone } = categoryLabel(period);
-  const localStart = [weekdayText, clockText, zoneText].map((part) => part(fromMs, timeZone)).join(" ");
   const thunderclouds = period.clouds.some(({ type }) => type === "CB");
   return (
     <ListRow
@@ -33,7 +32,7 @@ function PeriodRow({ period, airport }: { period: TafPeriod; airport: Airport })
       readings={[
         joinReadings(summaryText(period), thunderclouds && "Cumulonimbus"),
         conditionsText(period, reportWind),
-        `${localStart}, ${periodEndText(period, nowMs)}`,
+        periodTimesText(period, airport.timeZone),
       ]}
     />
   );

@@ -17,8 +17,8 @@ export interface StationReport extends Position {
 }
 
 export interface CloudLayer {
-  /** Null when a sensor saw the cloud but not its amount. */
-  cover: "FEW" | "SCT" | "BKN" | "OVC" | "VV" | null;
+  /** A thundercloud that a sensor saw but could not measure is listed as FEW, the least it can be. */
+  cover: "FEW" | "SCT" | "BKN" | "OVC" | "VV";
   /** Above the station. */
   baseFt: number | null;
   type: "CB" | "TCU" | null;
@@ -70,7 +70,7 @@ export interface TafPeriod extends Conditions {
   becomesBy: IsoTime | null;
   probabilityPercent: number | null;
   /** The top of forecast wind shear, above the station. */
-  windShearFt: number | null;
+  windShearFt?: number;
   raw: string;
 }
 

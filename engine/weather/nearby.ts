@@ -3,6 +3,7 @@ import { distanceNm, trueCourseDeg, type Position } from "@/engine/core/geometry
 import { distanceToRingNm } from "@/engine/core/polygons";
 
 export const NEARBY_ADVISORY_NM = 100;
+const MOST_DRIFT_NM = 200;
 
 export type Near<T> = T & { distanceNm: number; bearingDeg: number };
 
@@ -28,17 +29,59 @@ export function withinRadius<T extends Position>(
     .sort((a, b) => a.distanceNm - b.distanceNm);
 }
 
-/** The hazards that have not ended, nearest first. */
+function middleOf({ polygon }: Advisory): Position {
+  const mean = (axis: 0 | 1): number =>
+    polygon.reduce((sum, corner) => sum + corner[axis], 0) / polygon.length;
+  return { lon: mean(0), lat: mean(1) };
+}
+
+/** The nearer snapshot, over the times and heights of both. */
+function spanning(nearer: Advisory, other: Advisory): Advisory {
+  return {
+    ...nearer,
+    validFrom:
+      Date.parse(other.validFrom) < Date.parse(nearer.validFrom) ? other.validFrom : nearer.validFrom,
+    validTo: Date.parse(other.validTo) > Date.parse(nearer.validTo) ? other.validTo : nearer.validTo,
+    baseFt: nearer.baseFt === null || other.baseFt === null ? null : Math.min(nearer.baseFt, other.baseFt),
+    topFt: nearer.topFt === null || other.topFt === null ? null : Math.max(nearer.topFt, other.topFt),
+  };
+}
+
+/** A G-AIRMET repeats each area every three hours as it drifts. To a pilot that is one advisory. */
+function joinSnapshots(nearestFirst: NearAdvisory[]): NearAdvisory[] {
+  const joined: NearAdvisory[] = [];
+  const areas: { near: NearAdvisory; middle: Position; starts: string[] }[] = [];
+  for (const near of nearestFirst) {
+    const { advisory } = near;
+    const middle = middleOf(advisory);
+    const area = areas.find(
+      (each) =>
+        each.near.advisory.title === advisory.title &&
+        !each.starts.includes(advisory.validFrom) &&
+        distanceNm(each.middle, middle) <= MOST_DRIFT_NM,
+    );
+    if (area) {
+      area.near.advisory = spanning(area.near.advisory, advisory);
+      area.starts.push(advisory.validFrom);
+    } else {
+      joined.push(near);
+      if (advisory.kind === "AIRMET") areas.push({ near, middle, starts: [advisory.validFrom] });
+    }
+  }
+  return joined;
+}
+
+/** The hazards that have not ended, nearest first. Of those overhead, SIGMETs lead. */
 export function advisoriesByDistance(
   advisories: readonly Advisory[],
   center: Position,
   nowMs: number,
 ): NearAdvisory[] {
-  return advisories
-    .filter(({ hazard, validTo }) => hazard !== "freezing-level" && Date.parse(validTo) > nowMs)
-    .map((advisory) => ({ advisory, distanceNm: distanceToRingNm(center, advisory.polygon) }))
-    .sort(
-      (a, b) =>
-        a.distanceNm - b.distanceNm || Date.parse(a.advisory.validFrom) - Date.parse(b.advisory.validFrom),
-    );
+  const rank = ({ advisory }: NearAdvisory): number => (advisory.kind === "SIGMET" ? 0 : 1);
+  return joinSnapshots(
+    advisories
+      .filter(({ hazard, validTo }) => hazard !== "freezing-level" && Date.parse(validTo) > nowMs)
+      .map((advisory) => ({ advisory, distanceNm: distanceToRingNm(center, advisory.polygon) }))
+      .sort((a, b) => a.distanceNm - b.distanceNm || rank(a) - rank(b)),
+  );
 }

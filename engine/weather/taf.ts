@@ -22,7 +22,7 @@ function toPeriod(change: ChangeGroup, stated: Stated, fromMs: number, toMs: num
     to: minuteToIso(toMs),
     becomesBy: span && kind === "BECMG" ? minuteToIso(span.toMs) : null,
     probabilityPercent: change.probabilityPercent,
-    windShearFt: stated.windShearFt,
+    windShearFt: stated.windShearFt ?? undefined,
     raw: change.raw,
   });
 }

@@ -69,14 +69,14 @@ test.describe("around Ames", () => {
 
   test("abroad, no advisories is not a zero", TAG, async ({ page }) => {
     await page.goto("/hazards/advisories?ident=EGLL");
-    await expect(page.getByRole("status", { name: /^not reported/ })).toBeVisible();
+    await expect(page.getByRole("status", { name: /^Unknown/ })).toBeVisible();
     await expect(page.getByText("Outside the lower 48 states")).toBeVisible();
   });
 });
 
 test("the graphical forecast is chosen by region and hour", TAG, async ({ page }) => {
   await page.goto("/hazards/graphical?ident=KSEA");
-  await page.getByRole("radio", { name: "12" }).click();
+  await page.getByRole("combobox", { name: "Time" }).selectOption("12");
   const picture = page.getByRole("img", { name: /^Northwest chart.*12 hours/ }).and(page.locator("img"));
   await expect(picture).toHaveAttribute("src", /charts\/clouds\/nw\/12/);
   await expect.poll(() => picture.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);

@@ -31,12 +31,15 @@ function readGroup(stated: Stated, group: string, knotsAssumed: boolean): boolea
       if (stated.visibility) return meaning.shape === "meters";
       stated.visibility = meaning.visibility;
       return true;
-    case "layer": {
-      const { layer } = meaning;
-      if (layer.baseFt === null ? isCeiling(layer) : layer.cover === null) stated.ceilingUnsure = true;
-      (stated.clouds ??= []).push(layer);
+    case "layer":
+      stated.ceilingUnsure ||= meaning.layer.baseFt === null && isCeiling(meaning.layer);
+      (stated.clouds ??= []).push(meaning.layer);
       return true;
-    }
+    case "unmeasured-layer":
+      // With a height it may be the ceiling. Without, it is a radar echo, which says nothing of the sky.
+      stated.ceilingUnsure ||= meaning.layer.baseFt !== null;
+      if (meaning.layer.type) stated.unmeasuredCloud = meaning.layer;
+      return true;
     case "clear":
       stated.clouds ??= [];
       return true;

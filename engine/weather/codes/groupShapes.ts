@@ -8,7 +8,7 @@ export type GroupMeaning =
   | { shape: "wind-range"; rangeDeg: [fromDeg: number, toDeg: number] }
   | { shape: "wind-shear"; heightFt: number | null }
   | { shape: "miles" | "meters"; visibility: StatedVisibility }
-  | { shape: "layer"; layer: CloudLayer }
+  | { shape: "layer" | "unmeasured-layer"; layer: CloudLayer }
   | { shape: "clear" | "cavok" | "weather" | "no-weather" | "other" };
 
 const WIND = /^E?(\d{3}|VRB|\/{3})\/?P?(\d{2,3})(?:GP?(\d{2,3}))?(KTS?|MPS|KMH)?$/;
@@ -73,12 +73,13 @@ function asSky(group: string): GroupMeaning | null {
   const match = /[^/]/.test(group) ? LAYER.exec(group) : null;
   if (!match) return null;
   const baseFt = Number(match[2]) * 100;
+  const cover = match[1]!.replace("0", "O").replace("///", "");
   const layer = {
-    cover: match[1]!.replace("0", "O").replace("///", "") || null,
+    cover: cover || "FEW",
     baseFt: Number.isNaN(baseFt) ? null : baseFt,
     type: match[3] ?? null,
   };
-  return { shape: "layer", layer: layer as CloudLayer };
+  return { shape: cover ? "layer" : "unmeasured-layer", layer: layer as CloudLayer };
 }
 
 function recognize(group: string): GroupMeaning {

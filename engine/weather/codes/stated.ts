@@ -21,6 +21,8 @@ export interface Stated {
   wind: StatedWind | null | undefined;
   visibility: StatedVisibility | null | undefined;
   clouds: CloudLayer[] | undefined;
+  /** Such as //////CB. */
+  unmeasuredCloud: CloudLayer | null;
   /** Some group may be a ceiling, and gives no usable height or amount. */
   ceilingUnsure: boolean;
   weather: string[] | undefined;
@@ -33,6 +35,7 @@ export function nothingStated(): Stated {
     wind: undefined,
     visibility: undefined,
     clouds: undefined,
+    unmeasuredCloud: null,
     ceilingUnsure: false,
     weather: undefined,
     windShear: false,
@@ -46,6 +49,7 @@ export function layOver(earlier: Stated, change: Stated): Stated {
     wind: change.wind === undefined ? earlier.wind : change.wind,
     visibility: change.visibility === undefined ? earlier.visibility : change.visibility,
     clouds: change.clouds ?? earlier.clouds,
+    unmeasuredCloud: change.unmeasuredCloud ?? (change.clouds ? null : earlier.unmeasuredCloud),
     ceilingUnsure: change.ceilingUnsure || (!change.clouds && earlier.ceilingUnsure),
     weather: change.weather ?? earlier.weather,
     windShear: change.windShear || earlier.windShear,
@@ -63,11 +67,10 @@ export function toConditions(stated: Stated): Conditions {
   for (const layer of clouds)
     if (isCeiling(layer) && layer.baseFt !== null) ceilingFt = Math.min(layer.baseFt, ceilingFt ?? Infinity);
 
-  const onlyUnmeasured = clouds.length > 0 && clouds.every(({ cover }) => cover === null);
   const missing: ReportElement[] = [];
   if (!wind) missing.push("wind");
   if (!visibility) missing.push("visibility");
-  if (!stated.clouds || stated.ceilingUnsure || onlyUnmeasured) missing.push("sky");
+  if (!stated.clouds || stated.ceilingUnsure) missing.push("sky");
 
   const conditions: Conditions = {
     windDirDeg: wind?.dirDeg ?? null,
@@ -78,7 +81,7 @@ export function toConditions(stated: Stated): Conditions {
     visibilitySm: visibility?.sm ?? null,
     visibilityBound: visibility?.bound ?? null,
     ceilingFt,
-    clouds,
+    clouds: stated.unmeasuredCloud ? [...clouds, stated.unmeasuredCloud] : clouds,
     weather: stated.weather ?? [],
     missing,
     category: null,
