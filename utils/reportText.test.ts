@@ -9,7 +9,7 @@ const metar = (body) => decodeMetar(`METAR KAMW 061453Z ${body}`, NOW);
 
 test.each([
   ["10SM", "10+ SM"],
-  ["2.5 SM", "2 1/2 SM"],
+  ["2 1/2SM", "2.5 SM"],
   ["M1/4SM", "Under 0.25 SM"],
   ["4800", "2.9 SM"],
   ["0400", "0.24 SM"],
