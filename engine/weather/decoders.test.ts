@@ -33,6 +33,7 @@ describe("METAR", () => {
     ["00000KT 10SM CLR", { windKt: 0, windDirDeg: null, missing: [] }],
     ["270115G130KT 280V350 10SM CLR", { windKt: 115, gustKt: 130, windRangeDeg: [280, 350] }],
     ["27010KT //// // ////// 13/11 Q1015", { tempC: 13, missing: ["visibility", "sky"], unreadGroups: [] }],
+    ["27010KT 9999 SCT030 08/06 Q1010 REDZ WS ALL RWY", { windShear: true, weather: [], unreadGroups: [] }],
     ["27010KT 1/0SM CLR", { visibilitySm: null, category: null }],
     ["27010KT 10SM CLR A1998 RMK AO2 T10061017", { altimeterInHg: null, tempC: -0.6, dewpointC: -1.7 }],
     ["27010KT 10SM RMK SCT020 VIS 2SM", { missing: ["sky"], visibilitySm: 10 }],

@@ -8,7 +8,7 @@ import { nothingStated, toConditions } from "./codes/stated";
 
 /** Remarks, a trend forecast, or a military color state, after which a forecast may follow unannounced. */
 const END_OF_OBSERVATION =
-  /^(?:\d*RMK|BECMG|TEMPO|(?:NOSIG|TREND|INTER|PROB\d\d|FM\d{4,6}|A[O0][12]A?|(?:BLACK)?(?:BLU|WHT|GRN|YLO|AMB|RED).*)$)/;
+  /^(?:\d*RMK|BECMG|TEMPO|(?:NOSIG|TREND|INTER|PROB\d\d|FM\d{4,6}|A[O0][12]A?|(?:BLACK|BLU|WHT|GRN|YLO|AMB|RED)(?:[+/12]|BLU|WHT|GRN|YLO|AMB|RED)*)$)/;
 const TEMPERATURES = /^(?=.*\d)([M-]?\d\d|\/\/)\/([M-]?\d\d|\/{1,2}|M{1,2}|XX)?$/;
 const REMARK_TEMPERATURES = / T([01])(\d{3})(?:([01])(\d{3}))?(?!\S)/;
 const ALTIMETER = /^([AQ])(\d\d)\.?(\d\d)(?:\.\d)?$/;

@@ -13,7 +13,7 @@ const ICAO_NUMBER = /^\(?([A-Z]?\d{1,4}\/\d{2,4})\b/;
 /** The items come once and in order, so a letter and bracket inside item E is only text. */
 const ICAO_ITEMS = /\bB\) ?(\S*) ?(?:C\) ?(.*?) ?)?(?:\bD\) ?(.*?) ?)?\bE\) ?(.*?)(?: F\) ?\S.* G\) ?\S.*)?$/;
 const DOMESTIC_HEADING = /^!(\S+ \d+\/\d+) \S+ /;
-const DOMESTIC_TIMES = / ?\b(\d{10}) ?- ?(\d{10}|PERM) ?(EST)?\b\.?/;
+const DOMESTIC_TIMES = / ?\b(?:WEF )?(\d{10}) ?- ?(\d{10}|PERM) ?(EST)?\b\.?/;
 const SCHEDULE_WORD = String.raw`(?:DLY|DAILY|MON|TUE|WED|THU|FRI|SAT|SUN|SR|SS|H24|\d{4})`;
 const TRAILING_SCHEDULE = new RegExp(
   String.raw` ((?:DLY|DAILY|MON|TUE|WED|THU|FRI|SAT|SUN|SR|SS|\d{4}(?=-\d{4}))(?:[-, ]+${SCHEDULE_WORD})+)\.?$`,

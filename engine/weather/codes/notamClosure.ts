@@ -6,13 +6,13 @@ export interface Closure {
   unreadableClosure: boolean;
 }
 
-const CLOSED = String.raw`(?:CLSD|CLOSED|NOT AVBL)\b`;
+const CLOSED = String.raw`(?:CLSD|CLOSED|NOT AVBL|U/S|UNUSABLE)\b`;
 const END = String.raw`\d{1,2}[LCRWUG]?\b`;
 const RUNWAY = String.raw`(?:RWYS?|RUNWAYS?) ?`;
 const AIRPORT = String.raw`(?:AD AP|AD|AP|ARPT|AERODROME|AIRPORT|(?:AD )?(?:AP )?ALL ${RUNWAY}|RWY ALL)`;
 const IS = String.raw` ?(?:IS |ARE |WILL BE |TEMPO |TEMPORARILY )*`;
 
-const SAYS_CLOSED = /CLSD|\bCLOSED|\bCLOSURE|\bNOT AVBL/;
+const SAYS_CLOSED = /CLSD|\bCLOSED|\bCLOSURE/;
 const WHOLE_AIRPORT = new RegExp(`^${AIRPORT}${IS}${CLOSED}(.*)`);
 const WHOLE_RUNWAYS = new RegExp(
   `^(${RUNWAY}${END}(?:(?: ?[/,-] ?| AND )(?:${RUNWAY})?${END})*)${IS}${CLOSED}(.*)`,
@@ -36,7 +36,6 @@ const closesToUs = (rest: string): boolean =>
 export function readClosure(text: string): Closure {
   const closure: Closure = { airportClosed: false, closedRunways: [], unreadableClosure: false };
   const notice = text.toUpperCase().replace(/\s+/g, " ").trim();
-  if (!SAYS_CLOSED.test(notice)) return closure;
 
   const body = OTHER_SUBJECT.test(notice) ? notice : notice.replace(LEADING_LOCATION, "");
   const aboutSomethingElse = OTHER_SUBJECT.test(body);
