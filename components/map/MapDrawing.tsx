@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/Icon";
+import { useMapAirports } from "@/hooks/useMapAirports";
 import { usePalette } from "@/theme/usePalette";
-import { fitCamera, zoomed, type Camera, type Size } from "./camera";
+import { fitCamera, positionAt, windowRadiusNm, zoomed, type Camera, type Size } from "./camera";
 import { GestureSurface } from "./GestureSurface";
 import { MapLayers } from "./MapLayers";
 import { areaAt } from "./paths";
@@ -11,6 +12,8 @@ import { ZOOM_STEP } from "./surface";
 
 /** An interactive map is drawn this far past its edges, for a drag to uncover. */
 const OVERDRAW_PT = 160;
+/** About 100 NM across a phone. */
+const AIRPORTS_FROM_WORLD_PT = 50_000;
 const NONE: readonly never[] = [];
 
 export function MapDrawing({
@@ -35,6 +38,10 @@ export function MapDrawing({
     () => ({ ...view, width: view.width + 2 * overdrawPt, height: view.height + 2 * overdrawPt }),
     [view, overdrawPt],
   );
+  const airports = useMapAirports(
+    positionAt(view),
+    worldPt >= AIRPORTS_FROM_WORLD_PT ? windowRadiusNm(window) : null,
+  );
   const moveTo = (camera: Camera): void => setMoved({ camera, fitName });
 
   const reportView = useEffectEvent(() => onViewChange?.(view));
@@ -55,7 +62,7 @@ export function MapDrawing({
           ]}
         >
           {underlay?.(window)}
-          <MapLayers window={window} lines={lines} areas={areas} markers={markers} airports={NONE} />
+          <MapLayers window={window} lines={lines} areas={areas} markers={markers} airports={airports} />
         </View>
       </GestureSurface>
       {interactive ? (

@@ -9,7 +9,6 @@ interface MapPack {
 }
 
 // Required, not imported: the pack is generated, and too large for the compiler to infer a type from.
-// eslint-disable-next-line @typescript-eslint/no-require-imports
 const pack = require("@/assets/data/map.json") as MapPack;
 
 const SHORTEST_STROKE_PT = 2;

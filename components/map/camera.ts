@@ -1,4 +1,4 @@
-import type { Position } from "@/engine/core/geometry";
+import { distanceNm, type Position } from "@/engine/core/geometry";
 import { fromWorld, nearestRepeat, toWorld, toWorldPath, type WorldPoint } from "@/engine/core/mercator";
 
 const SMALLEST_WORLD_PT = 1_200;
@@ -93,4 +93,9 @@ export function pointInWindow(window: MapWindow, position: Position): [number, n
 /** The position that is so many points from the camera's middle. */
 export function positionAt(camera: Camera, rightPt = 0, downPt = 0): Position {
   return fromWorld([camera.x + rightPt / camera.worldPt, camera.y + downPt / camera.worldPt]);
+}
+
+/** From the middle to a corner. */
+export function windowRadiusNm(window: MapWindow): number {
+  return distanceNm(positionAt(window), positionAt(window, window.width / 2, window.height / 2));
 }

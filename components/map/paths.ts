@@ -1,4 +1,4 @@
-import { greatCirclePoints, type LonLat } from "@/engine/core/geometry";
+import { distanceNm, greatCirclePoints, type LonLat, type Position } from "@/engine/core/geometry";
 import { nearestRepeat, toWorldPath, type WorldPoint } from "@/engine/core/mercator";
 import { distanceToRingNm } from "@/engine/core/polygons";
 import { boundsOf, positionAt, toWindow, type MapWindow } from "./camera";
@@ -8,7 +8,6 @@ const GREAT_CIRCLE_STEP_NM = 100;
 const ARROWHEAD_PT = 7;
 /** A tap this near to an area counts, so that a thumb can hit a small one. */
 const TAP_SLACK_PT = 12;
-const EQUATOR_NM = 21_600;
 
 type WindowPoint = [x: number, y: number];
 
@@ -46,6 +45,10 @@ function placeInWindow(window: MapWindow, shape: ReturnType<typeof withBounds>):
 
 export function isRingInWindow(window: MapWindow, ring: readonly LonLat[]): boolean {
   return repeatInWindow(window, projectRing(ring)) !== null;
+}
+
+export function isPointInWindow(window: MapWindow, position: Position): boolean {
+  return repeatInWindow(window, boundsOf(toWorldPath([position]))) !== null;
 }
 
 /** SVG path data; empty when the ring is out of the window. */
@@ -93,7 +96,7 @@ export function areaAt(
   downPt: number,
 ): MapArea | undefined {
   const spot = positionAt(window, rightPt, downPt);
-  const slackNm = (TAP_SLACK_PT / window.worldPt) * EQUATOR_NM * Math.cos((spot.lat * Math.PI) / 180);
+  const slackNm = distanceNm(spot, positionAt(window, rightPt + TAP_SLACK_PT, downPt));
   return areas
     .filter(({ onPress, polygon }) => onPress && isRingInWindow(window, polygon))
     .map((area) => {

@@ -4,7 +4,7 @@ import { MAP_PACK_STEPS, toWorld, toWorldPath } from "@/engine/core/mercator";
 import type { PackBuilder } from "./buildPacks";
 
 type Topology = Parameters<typeof mesh>[0];
-type Shapes = Extract<Topology["objects"][string], { type: "GeometryCollection" }>;
+type Shapes = Extract<NonNullable<Parameters<typeof mesh>[1]>, { type: "GeometryCollection" }>;
 
 interface City {
   name: string;
