@@ -1,8 +1,9 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import uuid from "react-native-uuid";
 import type { Saved } from "@/engine/core/records";
 import { DAY_MS, toIso } from "@/engine/core/time";
 import type { OwnPirep, PirepContent } from "@/engine/weather/pirepEncoding";
+import { callBackend } from "@/services/backend/request";
 import { ownPireps } from "@/stores/pirepQueue";
 import { useNow } from "./useNow";
 import { useRecords } from "./useRecords";
@@ -10,14 +11,14 @@ import { useWeatherSource } from "./useSettings";
 
 export const removeOwnPirep = ownPireps.remove;
 
-/** Those of the last day, and any still queued, newest first. Sample and live reports are never listed together. */
+/** Those of the last day, and any still queued, newest first. Sample reports show only with sample weather. */
 export function useOwnPireps(): Saved<OwnPirep>[] {
   const nowMs = useNow();
   const { sample } = useWeatherSource();
   return useRecords(ownPireps)
     .filter(
       (report) =>
-        report.sample === sample && (!report.outcome || nowMs - Date.parse(report.observedAt) < DAY_MS),
+        (sample || !report.sample) && (!report.outcome || nowMs - Date.parse(report.observedAt) < DAY_MS),
     )
     .sort((a, b) => Date.parse(b.observedAt) - Date.parse(a.observedAt));
 }
@@ -26,6 +27,8 @@ export function useOwnPireps(): Saved<OwnPirep>[] {
 export function useQueuePirep(): (content: PirepContent, observedAtMs: number) => void {
   const [id] = useState(() => uuid.v4());
   const { sample } = useWeatherSource();
+  // On a first run only the backend can say that it is a demo, and the report has to know.
+  useEffect(() => void callBackend("/health"), []);
   return (content, observedAtMs) => {
     if (!ownPireps.get(id))
       ownPireps.save({ content, observedAt: toIso(observedAtMs), sample, outcome: null }, id);

@@ -14,12 +14,18 @@ import {
 } from "@/engine/weather/pirepEncoding";
 import { useNow } from "@/hooks/useNow";
 import { removeOwnPirep, useOwnPireps } from "@/hooks/useOwnPireps";
+import { useWeatherSource } from "@/hooks/useSettings";
 import type { Tone } from "@/theme/palettes";
 import { pirepReadOut } from "@/utils/pirepText";
 
 type Status = [title: string, tone: Tone, reason: string];
 
 const QUEUED: Status = ["Queued", "caution", "It is sent when the app is open and has a connection."];
+const HELD: Status = [
+  "Queued",
+  "caution",
+  "It is a real report, so it waits until the app is on live weather.",
+];
 const PRACTICE: Status = ["Submitted to the Sample", "ink", "Practice only. Nothing went to Flight Service."];
 const STATUSES: Record<FilingOutcome, Status> = {
   submitted: ["Submitted", "good", "Flight Service accepted it."],
@@ -36,9 +42,11 @@ const STATUSES: Record<FilingOutcome, Status> = {
 function OwnPirepRow({ report }: { report: Saved<OwnPirep> }): ReactElement {
   const nowMs = useNow();
   const { id, sample, content, observedAt } = report;
-  const outcome = report.outcome ?? (isTooOldToFile(observedAt, nowMs) ? "too-old" : null);
+  const held = useWeatherSource().sample && !sample;
+  const outcome = report.outcome ?? (!held && isTooOldToFile(observedAt, nowMs) ? "too-old" : null);
+  const waiting = held ? HELD : QUEUED;
   const [title, tone, reason] = !outcome
-    ? QUEUED
+    ? waiting
     : sample && outcome === "submitted"
       ? PRACTICE
       : STATUSES[outcome];

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import { conditionsIconName, WeatherIcon } from "@/components/common/WeatherIcon";
 import { Headline } from "@/components/ui/Headline";
 import { Type } from "@/components/ui/Type";
@@ -10,6 +11,9 @@ import type { StationObservation } from "@/hooks/useStation";
 import { categoryLabel, metarLabel, observedText, summaryText } from "@/utils/reportText";
 import { joinReadings } from "@/utils/unitText";
 
+/** On a narrower screen "MVFR" has no room for an icon beside it. */
+const WIDTH_FOR_ICON = 350;
+
 interface StationHeadlineProps {
   airport: Airport;
   observation: StationObservation;
@@ -17,6 +21,7 @@ interface StationHeadlineProps {
 
 function Category({ airport, observation: { metar, metarFeed, stale } }: StationHeadlineProps): ReactElement {
   const nowMs = useNow();
+  const roomForIcon = useWindowDimensions().width >= WIDTH_FOR_ICON;
   if (!metar) {
     if (!metarFeed.data) return <Headline value={DASH} tone="muted" />;
     return <Headline size="figure" value="No Report" lines={[`${airport.ident} has no current METAR.`]} />;
@@ -40,7 +45,13 @@ function Category({ airport, observation: { metar, metarFeed, stale } }: Station
     <Headline
       value={word}
       tone={tone}
-      icon={<WeatherIcon size="headline" name={conditionsIconName(metar)} night={isNight(airport, nowMs)} />}
+      icon={
+        <WeatherIcon
+          size="headline"
+          name={roomForIcon ? conditionsIconName(metar) : null}
+          night={isNight(airport, nowMs)}
+        />
+      }
       lines={[summaryText(metar), observed]}
     />
   );

@@ -46,6 +46,16 @@ describe("METAR", () => {
     expect(decodeMetar(untidy, NOW)).toMatchObject(clean);
   });
 
+  test("what the provider's JSON gives as 10+, VRB and hectopascals is read from the text instead", () => {
+    expect(metar("VRB04KT 10SM CLR Q1013.2")).toMatchObject({
+      visibilitySm: 10,
+      visibilityBound: "at-least",
+      windDirDeg: null,
+      windKt: 4,
+      altimeterInHg: expect.closeTo(29.92, 1.5),
+    });
+  });
+
   test("the worse of our category and the provider's stands, and unknown stays unknown", () => {
     expect(metar("27010KT 10SM CLR", "IFR").category).toBe("IFR");
     expect(metar("27010KT 4SM BKN000", "MVFR").category).toBe("LIFR");

@@ -1,4 +1,5 @@
-import { expect, expectAccessible, test } from "@/tests/support/browser";
+import { expect, expectAccessible, seedRecords, test } from "@/tests/support/browser";
+import { SAMPLE_NOON } from "@/tests/support/sampleTime";
 
 const TAG = { tag: "@pilot-tools" };
 const valid = {
@@ -84,9 +85,8 @@ test("the graphical forecast is chosen by region and hour", TAG, async ({ page }
 });
 
 async function fillReport(page) {
-  await page.goto("/hazards/pireps?ident=KAMW");
+  await page.goto("/hazards/submit");
   await expect(page.getByText("Sample weather, not for flight")).toBeVisible();
-  await page.getByRole("button", { name: "Submit PIREP" }).click();
   await page.getByRole("button", { name: "Submit", exact: true }).click();
   await expect(page.getByText("Choose what you are reporting.")).toBeVisible();
   await page.getByLabel("Location").fill("dsm 90/20");
@@ -113,6 +113,26 @@ test(
 
     await context.unrouteAll();
     for (const tab of [page, otherTab]) await expect(tab.getByText("Submitted to the Sample")).toHaveCount(1);
+  },
+);
+
+test(
+  "a live report stays queued, and in view, while the backend serves sample weather",
+  TAG,
+  async ({ page }) => {
+    const content = {
+      location: "KAMW",
+      altitudeFt: 4500,
+      aircraftType: "C172",
+      type: "icing",
+      intensity: "LGT",
+    };
+    const id = "6f1c2a52-8d0e-4b7a-9c53-2f4e7d1a9b30";
+    await seedRecords(page, {
+      pireps: [{ id, observedAt: SAMPLE_NOON, sample: false, outcome: null, content }],
+    });
+    await page.goto("/hazards/pireps?ident=KAMW");
+    await expect(page.getByText("it waits until the app is on live weather")).toBeVisible();
   },
 );
 
