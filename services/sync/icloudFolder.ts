@@ -1,0 +1,4 @@
+import type { CloudFolder } from "./cloudFolder";
+
+/** Only iPhones and iPads have iCloud Drive. */
+export const icloudFolder: CloudFolder | null = null;
