@@ -15,7 +15,7 @@ const SPELLINGS = [
   `(${ANGLE} ?[NS])${BETWEEN}(${ANGLE} ?[EW])`,
   // N42 and W92 are airports, so this order needs a slash, no gap, or more digits than an id has.
   `([NS]${ANGLE})/?([EW]${ANGLE})`,
-  `([NS](?:${POINTED}|\\d{4,6}))${BETWEEN}([EW]${ANGLE})`,
+  `([NS](?:\\d{1,6}\\.\\d{1,15}|\\d{4,6}))${BETWEEN}([EW]${ANGLE})`,
 ].map((spelling) => new RegExp(`^${spelling}${END}`));
 
 /** "42.5N", "4230N" and "423000N" are the same latitude. NaN when the digits make no angle. */
