@@ -1,4 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
+import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { createBackend } from "./backend";
@@ -42,10 +44,12 @@ async function run(args: string[], webDirOf: () => Promise<string>): Promise<voi
   const startMs = scenario && scenarioStartMs(scenario);
 
   if (doctor) {
+    // With the real alert areas in reach, this backend would send their warnings too.
+    const unusedFolder = join(tmpdir(), randomUUID());
     const isWell = await runDoctor((log) =>
       scenario
         ? standInBackend({ scenario, nowMs: () => startMs ?? Date.now() }, { log })
-        : createBackend({ settings, log }),
+        : createBackend({ settings: { ...settings, DATA_DIR: unusedFolder }, log }),
     );
     process.exit(isWell ? 0 : 1);
   }

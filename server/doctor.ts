@@ -12,11 +12,21 @@ export const PROBES = [
   "/datis?id=KDEN",
   "/navpoints?ids=DSM,GUMBO",
   "/charts/clouds/us/3",
+  "/forecast?lat=39.85&lon=-104.65",
+  "/aloft/icing?lat=40&lon=-104.5&hoursAhead=0",
+  "/aloft/turbulence?lat=40&lon=-104.5&hoursAhead=0",
+  "/storms/advisories?kind=warning",
+  "/storms/advisories?kind=MCD",
+  "/storms/advisories?kind=outlook",
+  "/storms/radar/conus",
+  "/storms/tracks?cell=36_-98",
 ];
 
-function standing({ fetchedAt, failure, loading }: FeedHealth): "works" | "off" | "FAILED" {
+function standing({ fetchedAt, failure, loading }: FeedHealth): "works" | "off" | "skipped" | "FAILED" {
   if (failure === "not-configured") return "off";
-  return fetchedAt !== null && failure === null && !loading ? "works" : "FAILED";
+  if (failure !== null || loading) return "FAILED";
+  // Such as the same model for another region.
+  return fetchedAt === null ? "skipped" : "works";
 }
 
 /** Asks each feed once, through the API and the feed's own reader. True when all that are switched on work. */
@@ -39,7 +49,7 @@ export async function runDoctor(
     const cause = logged
       .find((line) => line.startsWith(`${name} failed: `))
       ?.slice(`${name} failed: `.length);
-    const note = word === "works" ? "" : (cause ?? failure ?? (loading ? "still loading" : "not reached"));
+    const note = cause ?? failure ?? (loading ? "still loading" : "");
     print(`${word.padEnd(7)} ${name.padEnd(28)} ${note}`.trimEnd());
   }
   for (const line of logged)

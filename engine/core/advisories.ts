@@ -50,7 +50,7 @@ export interface Tfr {
   title: string;
   /** Empty when the FAA lists the restriction without a shape. */
   polygon: LonLat[];
-  /** Two letters; all that places a restriction without a shape. */
+  /** Two letters, or "USA" on a standing national notice; all that places a restriction without a shape. */
   state: string | null;
   /** Null when the times are not known. A null end is open. */
   activePeriods: { from: IsoTime; to: IsoTime | null }[] | null;

@@ -4,7 +4,7 @@ import { HOUR_MS, toIso } from "@/engine/core/time";
 import type { Backend } from "@/server/backend";
 import { bulkRecords } from "@/server/feeds/aviation/bulkFile";
 import { instantMs, orNull } from "@/server/feeds/aviation/wire";
-import { indexStations, isPlaced, stationFields, stationOf, type StationIndex } from "./stations";
+import { indexStations, stationFields, stationOf, type StationIndex } from "./stations";
 
 /** A silent station leaves the file after 85 minutes, but its last report can fail a flight for 3 hours. */
 const KEEP_SILENT_MS = 3 * HOUR_MS;
@@ -26,10 +26,11 @@ export async function loadMetars(
     unneeded: /(?<=<\/longitude>).*?(?=<flight_category|<elevation_m)/s,
   });
   const latest = new Map<string, StationReport>();
-  for (const record of records.filter(isPlaced)) {
+  for (const record of records) {
+    const station = stationOf(record);
     const reportedAt = toIso(record.observation_time);
-    if (reportedAt <= (latest.get(record.station_id)?.reportedAt ?? "")) continue;
-    latest.set(record.station_id, { ...stationOf(record), reportedAt, feedCategory: record.flight_category });
+    if (!station || reportedAt <= (latest.get(record.station_id)?.reportedAt ?? "")) continue;
+    latest.set(record.station_id, { ...station, reportedAt, feedCategory: record.flight_category });
   }
   const keptSince = toIso(backend.nowMs() - KEEP_SILENT_MS);
   for (const [id, [earlier]] of lastGood?.byId ?? []) {

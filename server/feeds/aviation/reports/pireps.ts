@@ -6,7 +6,7 @@ import { decodePirep } from "@/engine/weather/pirep";
 import type { Backend } from "@/server/backend";
 import { bulkRecords } from "@/server/feeds/aviation/bulkFile";
 import { figure, instantMs, orNull } from "@/server/feeds/aviation/wire";
-import { isPlaced } from "./stations";
+import { positionOf } from "./stations";
 
 const aircraftReport = v.object({
   raw_text: v.string(),
@@ -17,13 +17,14 @@ const aircraftReport = v.object({
   altitude_ft_msl: orNull(figure),
 });
 
-function toPirep(record: v.InferOutput<typeof aircraftReport>): Pirep {
+function toPirep(record: v.InferOutput<typeof aircraftReport>): Pirep | [] {
+  const position = positionOf(record);
+  if (!position || !record.report_type.includes("PIREP")) return [];
   const decoded = decodePirep(record.raw_text, record.observation_time);
   return {
     ...decoded,
     id: createHash("sha1").update(record.raw_text).digest("base64url").slice(0, 10),
-    lat: record.latitude,
-    lon: record.longitude,
+    ...position,
     // The provider writes 0 for an unknown altitude.
     altitudeFt: decoded.altitudeFt ?? (record.altitude_ft_msl || null),
     urgent: decoded.urgent || record.report_type.startsWith("Urgent"),
@@ -39,8 +40,6 @@ export async function loadPireps(backend: Backend): Promise<Pirep[]> {
     recordTag: "AircraftReport",
     schema: aircraftReport,
   });
-  const pireps = records
-    .filter((record) => record.report_type.includes("PIREP") && isPlaced(record))
-    .map(toPirep);
+  const pireps = records.flatMap(toPirep);
   return [...new Map(pireps.map((pirep) => [pirep.id, pirep])).values()];
 }

@@ -1,7 +1,9 @@
 import * as v from "valibot";
 import { cellOf, type CellId } from "@/engine/core/cells";
+import type { Position } from "@/engine/core/geometry";
 import type { StationReport } from "@/engine/core/reports";
 import { FT_PER_M } from "@/engine/core/units";
+import { loadAirports } from "@/server/airports";
 import { figure, indexBy, orNull } from "@/server/feeds/aviation/wire";
 
 const UNKNOWN_ELEVATION_M = 9999;
@@ -9,8 +11,8 @@ const UNKNOWN_ELEVATION_M = 9999;
 export const stationFields = {
   raw_text: v.pipe(v.string(), v.nonEmpty()),
   station_id: v.string(),
-  latitude: figure,
-  longitude: figure,
+  latitude: orNull(figure),
+  longitude: orNull(figure),
   elevation_m: orNull(figure),
 };
 
@@ -21,20 +23,26 @@ export interface StationIndex<T> {
   byCell: Map<CellId, T[]>;
 }
 
-/** Stations that the provider cannot place are sent at latitude -99.99. */
-export const isPlaced = ({ latitude, longitude }: Pick<StationRecord, "latitude" | "longitude">): boolean =>
-  Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
+/** What the provider cannot place, it sends at latitude -99.99 or without a position. */
+export function positionOf({
+  latitude,
+  longitude,
+}: Pick<StationRecord, "latitude" | "longitude">): Position | null {
+  const isPlaced =
+    latitude !== null && longitude !== null && Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
+  return isPlaced ? { lat: latitude, lon: longitude } : null;
+}
 
-export function stationOf(record: StationRecord): Omit<StationReport, "reportedAt" | "feedCategory"> {
-  const elevationM = record.elevation_m;
-  return {
-    stationId: record.station_id,
-    lat: record.latitude,
-    lon: record.longitude,
-    elevationFt:
-      elevationM === null || elevationM === UNKNOWN_ELEVATION_M ? null : Math.round(elevationM * FT_PER_M),
-    raw: record.raw_text,
-  };
+/** A station without a position takes its airport's. Null when there is no such airport either. */
+export function stationOf(record: StationRecord): Omit<StationReport, "reportedAt" | "feedCategory"> | null {
+  const { station_id: stationId, raw_text: raw, elevation_m: elevationM } = record;
+  const position = positionOf(record);
+  if (position) {
+    const isKnown = elevationM !== null && elevationM !== UNKNOWN_ELEVATION_M;
+    return { stationId, ...position, elevationFt: isKnown ? Math.round(elevationM * FT_PER_M) : null, raw };
+  }
+  const airport = loadAirports().find(stationId);
+  return airport && { stationId, lat: airport.lat, lon: airport.lon, elevationFt: airport.elevationFt, raw };
 }
 
 export function indexStations<T extends StationReport>(reports: T[]): StationIndex<T> {

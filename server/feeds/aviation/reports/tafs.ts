@@ -4,7 +4,7 @@ import { MINUTE_MS, toIso } from "@/engine/core/time";
 import type { Backend } from "@/server/backend";
 import { bulkRecords } from "@/server/feeds/aviation/bulkFile";
 import { indexBy, instantMs, jsonRecords, orNull } from "@/server/feeds/aviation/wire";
-import { indexStations, isPlaced, stationFields, stationOf, type StationIndex } from "./stations";
+import { indexStations, stationFields, stationOf, type StationIndex } from "./stations";
 
 /** The API stops at 400 records. Two requests cover every US station. */
 const STATIONS_PER_REQUEST = 390;
@@ -30,6 +30,18 @@ const apiRecord = v.object({
   validTimeFrom: instantMs,
   validTimeTo: instantMs,
 });
+
+function toIssue(record: v.InferOutput<typeof tafRecord>): TafIssue | [] {
+  const station = stationOf(record);
+  if (!station) return [];
+  return {
+    ...station,
+    reportedAt: toIso(record.issue_time),
+    feedCategory: null,
+    validFromMs: record.valid_time_from,
+    validToMs: record.valid_time_to,
+  };
+}
 
 /** After a cold start the issues in force are no longer in the file, but the API still has them. */
 async function askIssuesInForce(backend: Backend, upcoming: TafIssue[]): Promise<TafIssue[]> {
@@ -80,16 +92,7 @@ export async function loadTafs(
     frozenAfterMs: 45 * MINUTE_MS,
     unneeded: /<forecast>.*<\/forecast>/s,
   });
-  const inFile = indexBy(
-    records.filter(isPlaced).map((record): TafIssue => ({
-      ...stationOf(record),
-      reportedAt: toIso(record.issue_time),
-      feedCategory: null,
-      validFromMs: record.valid_time_from,
-      validToMs: record.valid_time_to,
-    })),
-    (issue) => issue.stationId,
-  );
+  const inFile = indexBy(records.flatMap(toIssue), (issue) => issue.stationId);
 
   const nowMs = backend.nowMs();
   const hasStarted = ({ validFromMs }: TafIssue): boolean => validFromMs === null || validFromMs <= nowMs;

@@ -13,12 +13,10 @@ const LISTS = new Set(["TFRAreaGroup", "ScheduleGroup", "Avx", "dayCode"]);
 const parser = new XMLParser({ parseTagValue: false, isArray: (tag) => LISTS.has(tag) });
 
 /** Times are UTC, whatever zone the notice names. */
-const utcMs = orNull(
-  v.pipe(
-    v.string(),
-    v.transform((text): unknown => `${text.slice(0, 19)}Z`),
-    instantMs,
-  ),
+const utcMs = v.pipe(
+  v.string(),
+  v.transform((text): unknown => `${text.slice(0, 19)}Z`),
+  instantMs,
 );
 
 /** Such as "114.08W". */
@@ -28,7 +26,7 @@ const degrees = v.pipe(
   v.transform((text) => parseFloat(text) * (/[SW]/.test(text) ? -1 : 1)),
 );
 
-const span = { dateEffective: utcMs, dateExpire: utcMs };
+const span = { dateEffective: orNull(utcMs), dateExpire: orNull(utcMs) };
 
 const areaRecord = v.object({
   codeDistVerUpper: label,
@@ -39,12 +37,13 @@ const areaRecord = v.object({
   uomDistVerLower: label,
   dayCode: v.optional(v.array(v.string()), []),
   ScheduleGroup: v.optional(
-    v.array(v.object({ ...span, isTimeSeparate: label, startTime: utcMs, endTime: utcMs })),
+    v.array(v.object({ ...span, isTimeSeparate: label, startTime: orNull(utcMs), endTime: orNull(utcMs) })),
     [],
   ),
 });
 
 const noticeRecord = v.object({
+  NotUid: v.object({ dateIssued: utcMs }),
   ...span,
   txtDescrTraditional: label,
   txtDescrUSNS: label,
@@ -100,7 +99,7 @@ function dailyPeriods([fromMs, toMs]: Period, startMs: number, endMs: number, no
 
 function periodsOf(notice: TfrNotice, area: Area | null, nowMs: number): Tfr["activePeriods"] {
   const periods: Period[] = [];
-  const whole: Period = [notice.dateEffective ?? 0, notice.dateExpire ?? Infinity];
+  const whole: Period = [notice.dateEffective ?? notice.NotUid.dateIssued, notice.dateExpire ?? Infinity];
   for (const { dateEffective, dateExpire, isTimeSeparate, startTime, endTime } of area?.ScheduleGroup ?? []) {
     const period: Period = [dateEffective ?? whole[0], dateExpire ?? whole[1]];
     if (isTimeSeparate !== "TRUE") periods.push(period);

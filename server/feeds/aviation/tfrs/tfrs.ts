@@ -14,7 +14,7 @@ const DETAILS_AT_ONCE = 8;
 const listEntry = v.object({
   notam_id: v.pipe(v.string(), v.regex(/^\d+\/\d+$/)),
   type: label,
-  state: orNull(v.pipe(v.string(), v.length(2))),
+  state: label,
   description: label,
   mod_abs_time: v.optional(v.unknown()),
 });
