@@ -11,7 +11,7 @@ type NotamParts = Omit<Notam, "location" | "raw">;
 
 const ICAO_NUMBER = /^\(?([A-Z]?\d{1,4}\/\d{2,4})\b/;
 /** The items come once and in order, so a letter and bracket inside item E is only text. */
-const ICAO_ITEMS = /\bB\) ?(\S*) ?(?:C\) ?(.*?) ?)?(?:\bD\) ?(.*?) ?)?\bE\) ?(.*?)(?: F\) ?\S.* G\) ?\S.*)?$/;
+const ICAO_ITEM_E = /\bE\) ?(.*?)(?: F\) ?[^)]+ G\) ?[^)]+)?$/;
 const DOMESTIC_HEADING = /^!(\S+ \d+\/\d+) \S+ /;
 const DOMESTIC_TIMES = / ?\b(?:WEF )?(\d{10}) ?- ?(\d{10}|PERM) ?(EST)?\b\.?/;
 const SCHEDULE_WORD = String.raw`(?:DLY|DAILY|MON|TUE|WED|THU|FRI|SAT|SUN|SR|SS|H24|\d{4})`;
@@ -46,14 +46,18 @@ function splitSchedule(body: string): Pick<Notam, "text" | "schedule"> {
 }
 
 function readIcaoForm(notice: string): NotamParts | null {
-  const items = notice.startsWith("!") ? null : ICAO_ITEMS.exec(notice);
-  if (!items) return null;
+  const itemE = notice.startsWith("!") ? null : ICAO_ITEM_E.exec(notice);
+  const heading = notice.slice(0, itemE?.index ?? 0);
+  if (!itemE || !/\b[QAB]\)/.test(heading)) return null;
+  const text = itemE[1]!;
+  const end = /\bC\) ?([^)]*)/.exec(heading)?.[1] ?? "";
+  const schedule = /\bD\)(.*)/.exec(heading)?.[1]!.trim();
   return {
-    id: ICAO_NUMBER.exec(notice)?.[1] ?? items[4]!,
-    ...(items[3] ? { text: items[4]!, schedule: items[3] } : splitSchedule(items[4]!)),
-    validFrom: timeOf(items[1]),
-    validTo: timeOf(items[2]),
-    estimated: /EST/.test(items[2] ?? ""),
+    id: ICAO_NUMBER.exec(notice)?.[1] ?? text,
+    ...(schedule ? { text, schedule } : splitSchedule(text)),
+    validFrom: timeOf(/\bB\) ?(\d+)/.exec(heading)?.[1]),
+    validTo: timeOf(end),
+    estimated: end.includes("EST"),
   };
 }
 

@@ -27,12 +27,15 @@ function toPeriod(change: ChangeGroup, stated: Stated, fromMs: number, toMs: num
   });
 }
 
+const startMs = ({ span }: ChangeGroup, validity: Span): number => Math.max(span!.fromMs, validity.fromMs);
+
 function prevailingStretches(changes: ChangeGroup[], validity: Span): Stretch[] {
-  const startMs = (change: ChangeGroup): number => Math.max(change.span!.fromMs, validity.fromMs);
   const stretches: Stretch[] = [];
   let earlier: Stretch | undefined;
-  for (const change of changes.filter(isLasting).sort((a, b) => startMs(a) - startMs(b))) {
-    const fromMs = startMs(change);
+  for (const change of changes
+    .filter(isLasting)
+    .sort((a, b) => startMs(a, validity) - startMs(b, validity))) {
+    const fromMs = startMs(change, validity);
     const stated =
       earlier && change.kind === "BECMG" ? layOver(earlier.stated, change.stated) : change.stated;
     if (earlier) earlier.toMs = fromMs;

@@ -29,20 +29,20 @@ export interface Heading {
   knotsAssumed: boolean;
 }
 
+function afterPrefixes(groups: string[], start: number): number {
+  let next = start;
+  while (PREFIXES.has(groups[next]!)) next++;
+  return next;
+}
+
 /** Splits a METAR or TAF into groups and reads its station and time. */
 export function readHeading(raw: string, referenceMs: number): Heading {
   const text = (UNTIDY.test(raw) ? tidied(raw) : raw).trim();
   const groups = text ? text.split(" ") : [];
-  let next = 0;
-  const skipPrefixes = (): void => {
-    while (PREFIXES.has(groups[next]!)) next++;
-  };
-
-  skipPrefixes();
-  const stationId = STATION.test(groups[next] ?? "") ? groups[next++]! : "";
-  skipPrefixes();
+  let next = afterPrefixes(groups, 0);
+  const stationId = STATION.test(groups[next] ?? "") ? groups[next]! : "";
+  if (stationId) next = afterPrefixes(groups, next + 1);
   const timeMs = STAMP.test(groups[next] ?? "") ? stampMs(groups[next]!, 0, referenceMs) : null;
-  if (timeMs !== null) next++;
-  skipPrefixes();
+  if (timeMs !== null) next = afterPrefixes(groups, next + 1);
   return { groups, stationId, timeMs, bodyStart: next, knotsAssumed: US_STATION.test(stationId) };
 }
