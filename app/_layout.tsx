@@ -1,13 +1,16 @@
 import { PublicSans_400Regular } from "@expo-google-fonts/public-sans/400Regular";
 import { useFonts } from "expo-font";
-import { Stack } from "expo-router";
+import { DarkTheme, Stack, ThemeProvider, type ErrorBoundaryProps } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
-import { lazy, Suspense, useEffect, type ReactElement } from "react";
+import { lazy, Suspense, useEffect, useMemo, type ReactElement } from "react";
+import { CrashPage } from "@/components/common/CrashPage";
+import { ScreenDistance } from "@/components/common/ScreenDistance";
+import { useArrowKeys } from "@/components/ui/focus/useArrowKeys";
 import { Notices } from "@/components/ui/Notices";
 import { SystemBars } from "@/components/ui/SystemBars";
 import { useLaunch } from "@/hooks/useLaunch";
 import { useAppearance } from "@/hooks/useSettings";
-import { PALETTES } from "@/theme/palettes";
+import { PALETTES, type PaletteName } from "@/theme/palettes";
 import { FONT_FAMILY } from "@/theme/sizes";
 import { PaletteChoice } from "@/theme/usePalette";
 
@@ -17,11 +20,28 @@ const BackgroundWork = lazy(async () => ({
 
 void SplashScreen.preventAutoHideAsync();
 
+function useChosenPalette(): PaletteName {
+  const { nightMode, inverted } = useAppearance();
+  return nightMode ? "night" : inverted ? "light" : "dark";
+}
+
+export function ErrorBoundary(crash: ErrorBoundaryProps): ReactElement {
+  return (
+    <PaletteChoice value={useChosenPalette()}>
+      <SystemBars />
+      <CrashPage {...crash} />
+    </PaletteChoice>
+  );
+}
+
 export default function RootLayout(): ReactElement | null {
   const [fontLoaded, fontError] = useFonts({ [FONT_FAMILY]: PublicSans_400Regular });
   const ready = useLaunch() && (fontLoaded || fontError !== null);
-  const { nightMode, inverted } = useAppearance();
-  const paletteName = nightMode ? "night" : inverted ? "light" : "dark";
+  const paletteName = useChosenPalette();
+  const { background } = PALETTES[paletteName];
+  // The navigators paint this behind a screen that is still loading.
+  const theme = useMemo(() => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background } }), [background]);
+  useArrowKeys();
 
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -31,13 +51,11 @@ export default function RootLayout(): ReactElement | null {
   return (
     <PaletteChoice value={paletteName}>
       <SystemBars />
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          animation: "none",
-          contentStyle: { backgroundColor: PALETTES[paletteName].background },
-        }}
-      />
+      <ThemeProvider value={theme}>
+        <ScreenDistance>
+          <Stack screenOptions={{ headerShown: false, animation: "none" }} />
+        </ScreenDistance>
+      </ThemeProvider>
       <Notices />
       <Suspense>
         <BackgroundWork />

@@ -24,3 +24,5 @@ export const WIDE_WIDTH = 1280;
 export const TWO_COLUMN_WIDTH = 900;
 /** From here two-column rows stack. */
 export const LARGE_FONT_SCALE = 1.4;
+/** A TV's whole picture in points, and the edge of it that some sets cut off. */
+export const TV_CANVAS = { width: 960, height: 540, overscan: 16 };

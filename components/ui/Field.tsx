@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
-import { FONT_FAMILY, MIN_TARGET, RULE_WIDTH, SPACE, TYPE_SIZES } from "@/theme/sizes";
+import { FONT_FAMILY, MIN_TARGET, RULE_WIDTH, SPACE } from "@/theme/sizes";
+import { TYPE_STYLES } from "@/theme/typeStyles";
 import { usePalette, usePaletteName } from "@/theme/usePalette";
 import { spoken } from "@/utils/speech";
 import { Type } from "./Type";
@@ -110,7 +111,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET,
     padding: 0,
     fontFamily: FONT_FAMILY,
-    fontSize: TYPE_SIZES.entry.fontSize,
+    fontSize: TYPE_STYLES.entry.fontSize,
   },
   unit: { flexShrink: 0 },
 });

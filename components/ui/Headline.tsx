@@ -41,5 +41,12 @@ export function Headline({ value, tone, size = "headline", icon, lines = [] }: H
 
 const styles = StyleSheet.create({
   headline: { alignItems: "center", gap: SPACE.hair, paddingBottom: SPACE.small },
-  reading: { flexDirection: "row", alignItems: "center", gap: SPACE.tight },
+  reading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    alignItems: "center",
+    gap: SPACE.tight,
+    maxWidth: "100%",
+  },
 });

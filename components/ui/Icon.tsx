@@ -1,9 +1,9 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import type { ComponentProps, ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/theme/palettes";
 import { ICON_SIZES } from "@/theme/sizes";
-import { usePalette } from "@/theme/usePalette";
+import { usePalette, usePaletteName } from "@/theme/usePalette";
 import { Press, type PressProps } from "./Press";
 
 export type IconName = ComponentProps<typeof MaterialIcons>["name"];
@@ -24,11 +24,18 @@ export function IconButton({
   tone,
   ...press
 }: IconProps & Omit<PressProps, "children">): ReactElement {
+  // At night the chosen one cannot be told by its shade.
+  const underlined = usePaletteName() === "night" && press.selected;
+  const { ink } = usePalette();
   return (
     <Press {...press} style={styles.button}>
       <Icon name={name} size={size} tone={press.disabled ? "muted" : tone} />
+      {underlined ? <View style={[styles.underline, { backgroundColor: ink }]} /> : null}
     </Press>
   );
 }
 
-const styles = StyleSheet.create({ button: { alignItems: "center" } });
+const styles = StyleSheet.create({
+  button: { alignItems: "center" },
+  underline: { position: "absolute", bottom: 0, width: ICON_SIZES.bar, height: 2 },
+});

@@ -57,6 +57,8 @@ function useScrolling(maxWidth: number) {
     keyboardShouldPersistTaps: "handled",
     // Lets a keyboard scroll a page that has nothing to press.
     tabIndex: Platform.OS === "web" ? 0 : undefined,
+    // Tells the arrow keys what to scroll.
+    dataSet: { scrollArea: true },
     contentContainerStyle: [styles.content, { maxWidth }] as ViewStyle[],
     onLayout: (event: LayoutChangeEvent) => setViewHeight(event.nativeEvent.layout.height),
     onContentSizeChange: (_width: number, height: number) => setContentHeight(height),

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import type { Tone } from "@/theme/palettes";
-import { FONT_FAMILY, TYPE_SIZES, type TypeSize } from "@/theme/sizes";
+import { FONT_FAMILY, type TypeSize } from "@/theme/sizes";
+import { LARGEST_SCALE, TYPE_STYLES } from "@/theme/typeStyles";
 import { usePalette } from "@/theme/usePalette";
-
-const LARGEST_SCALE: Partial<Record<TypeSize, number>> = { headline: 1, figure: 1.4 };
 
 interface TypeProps extends TextProps {
   size?: TypeSize;
@@ -48,8 +47,8 @@ export function Span({ tone, ...text }: TextProps & { tone: Tone }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  ...TYPE_SIZES,
-  base: { fontFamily: FONT_FAMILY, flexShrink: 1 },
+  ...TYPE_STYLES,
+  base: { fontFamily: FONT_FAMILY, flexShrink: 1, maxWidth: "100%" },
   centered: { textAlign: "center" },
   underlined: { textDecorationLine: "underline" },
   tabular: { fontVariant: ["tabular-nums"] },

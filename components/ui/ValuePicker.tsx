@@ -1,9 +1,10 @@
 import { Picker } from "@react-native-picker/picker";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { FONT_FAMILY, MIN_TARGET, SPACE, TYPE_SIZES } from "@/theme/sizes";
+import { Platform, StyleSheet, View } from "react-native";
+import { FONT_FAMILY, MIN_TARGET, SPACE } from "@/theme/sizes";
+import { TYPE_STYLES } from "@/theme/typeStyles";
 import { usePalette } from "@/theme/usePalette";
-import type { Choice } from "./Choices";
+import { Choices, type Choice } from "./Choices";
 import { Type } from "./Type";
 
 interface ValuePickerProps<Value> {
@@ -22,6 +23,7 @@ export function ValuePicker<Value extends string | number>({
 }: ValuePickerProps<Value>): ReactElement {
   const { ink, background } = usePalette();
   const colors = { color: ink, backgroundColor: background };
+  if (Platform.isTV) return <Choices caption={caption} options={options} value={value} onChange={onChange} />;
   return (
     <View style={styles.block}>
       <Type size="caption">{caption}</Type>
@@ -56,6 +58,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET,
     borderWidth: 0,
     fontFamily: FONT_FAMILY,
-    fontSize: TYPE_SIZES.action.fontSize,
+    fontSize: TYPE_STYLES.action.fontSize,
   },
 });

@@ -1,0 +1,2 @@
+/** Phones and TVs move the focus themselves. */
+export function useArrowKeys(): void {}
