@@ -10,9 +10,9 @@ const ROOT = join(__dirname, "../..");
 const WEB_DIR = join(ROOT, "dist/web");
 const STAMP = join(ROOT, "dist/web-built-from");
 const SOURCE_FOLDERS =
-  "app assets components engine hooks plugins public schemas scripts/build services stores theme utils widgets";
+  "app assets components engine hooks plugins public schemas services stores theme utils widgets";
 const SOURCE_FILES =
-  "app.json babel.config.js metro.config.js package-lock.json scripts/buildServiceWorker.ts tsconfig.json";
+  "app.json babel.config.js metro.config.js package-lock.json scripts/build/webApp.ts scripts/buildServiceWorker.ts tsconfig.json";
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|webmanifest)$/;
 /** The last steps up to 11 take many times as long for a few percent. */
 const BROTLI_QUALITY = 9;

@@ -11,6 +11,7 @@ import type { Backend } from "@/server/backend";
 const SHARED_FOR_A_WHILE = "public, max-age=0, s-maxage=30";
 const PREPARED_BYTES = 8_000_000;
 const SMALLEST_PACKED_BYTES = 1_024;
+const TAKES_GZIP = /\bgzip\b(?!;\s*q=0(?![.\d]*[1-9]))/;
 
 /** On every reply, so that any page may call the API and can tell sample weather from live. */
 export function sourceHeaders({ sample }: Backend): Record<string, string> {
@@ -40,12 +41,39 @@ export function checked<T>(schema: v.GenericSchema<unknown, T>, input: unknown):
   return output;
 }
 
+interface Variant {
+  body: Buffer;
+  headers: Record<string, string>;
+}
+
 interface Prepared {
-  /** Weak, so that a reply nobody asks for again does not keep an old national file in memory. */
-  feed: WeakRef<Feed<unknown>>;
   etag: string;
-  plain: string;
-  packed: Buffer | null;
+  plain: Variant;
+  packed: Variant;
+}
+
+function prepare(feed: Feed<unknown>, common: Record<string, string>): Prepared {
+  const json = Buffer.from(JSON.stringify(feed));
+  const etag = `W/"${createHash("sha1").update(json).digest("base64url")}"`;
+  const variant = (body: Buffer, more?: Record<string, string>): Variant => ({
+    body,
+    headers: {
+      ...common,
+      "Content-Type": "application/json",
+      "Content-Length": String(body.length),
+      "Cache-Control": cachePolicy([feed]),
+      Vary: "Accept-Encoding",
+      ETag: etag,
+      ...more,
+    },
+  });
+  const plain = variant(json);
+  // Copied, since zlib's result would keep its whole 16 kB working buffer.
+  const packed =
+    json.length < SMALLEST_PACKED_BYTES
+      ? plain
+      : variant(Buffer.from(gzipSync(json)), { "Content-Encoding": "gzip" });
+  return { etag, plain, packed };
 }
 
 /**
@@ -58,43 +86,32 @@ export function preparedRoute<Held, Query>(
   queryOf: (context: Context) => Query,
   select: (held: Held, query: Query) => unknown,
 ): (context: Context) => Promise<Response> {
-  const common = { ...sourceHeaders(backend), "Content-Type": "application/json", Vary: "Accept-Encoding" };
-  const replies = new LRUCache<string, Prepared & { query: Query }>({
+  const common = sourceHeaders(backend);
+  const replies = new LRUCache<string, Prepared>({
     maxSize: PREPARED_BYTES,
-    sizeCalculation: ({ plain }, url) => 2 * (plain.length + url.length) + 500,
+    sizeCalculation: ({ plain, packed }, url) => plain.body.length + packed.body.length + url.length + 1_000,
   });
-
-  function prepare(feed: Feed<Held>, query: Query): Prepared {
-    const plain = JSON.stringify(mapFeed(feed, (held) => select(held, query)));
-    const etag = `W/"${createHash("sha1").update(plain).digest("base64url")}"`;
-    return {
-      feed: new WeakRef(feed),
-      etag,
-      plain,
-      packed: plain.length < SMALLEST_PACKED_BYTES ? null : gzipSync(plain),
-    };
-  }
+  let preparedFrom: Feed<Held> | undefined;
 
   return async (context) => {
     const { url } = context.req;
-    let reply = replies.get(url);
-    const query = reply?.query ?? queryOf(context);
+    // A bad request is refused before any provider is asked.
+    if (!replies.has(url)) queryOf(context);
     const feed = await read();
-    if (reply?.feed.deref() !== feed) replies.set(url, (reply = { ...prepare(feed, query), query }));
-    const headers: Record<string, string> = {
-      ...common,
-      ETag: reply.etag,
-      "Cache-Control": cachePolicy([feed]),
-    };
-    if (context.req.header("If-None-Match")?.includes(reply.etag))
-      return new Response(null, { status: 304, headers });
-    if (
-      !reply.packed ||
-      !/\bgzip\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(context.req.header("Accept-Encoding") ?? "")
-    ) {
-      return new Response(reply.plain, { headers });
+    if (feed !== preparedFrom) replies.clear();
+    preparedFrom = feed;
+    let reply = replies.get(url);
+    if (!reply) {
+      reply = prepare(
+        mapFeed(feed, (held) => select(held, queryOf(context))),
+        common,
+      );
+      replies.set(url, reply);
     }
-    headers["Content-Encoding"] = "gzip";
-    return new Response(reply.packed, { headers });
+    const { body, headers } = TAKES_GZIP.test(context.req.header("accept-encoding") ?? "")
+      ? reply.packed
+      : reply.plain;
+    const isUnchanged = context.req.header("if-none-match")?.includes(reply.etag);
+    return isUnchanged ? new Response(null, { status: 304, headers }) : new Response(body, { headers });
   };
 }
