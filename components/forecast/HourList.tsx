@@ -20,6 +20,12 @@ import { SunEventRow } from "./SunEventRow";
 
 const HOURS_AT_FIRST = 6;
 const HOURS_AT_A_TIME = 14;
+/** The forecast calls every hour until 18:00 daytime, whenever the sun sets. */
+const NIGHT_WORDS: Record<string, string> = {
+  Sunny: "Clear",
+  "Mostly sunny": "Mostly clear",
+  "Partly sunny": "Mostly cloudy",
+};
 
 /** An hour's row, led by the date at midnight and followed by any sunrise or sunset within it. */
 const HourRows = memo(function HourRows({
@@ -36,13 +42,15 @@ const HourRows = memo(function HourRows({
   const sunEvents = forecast.sunEvents.filter(
     ({ time }) => Math.floor((Date.parse(time) - startMs) / HOUR_MS) === 0,
   );
+  const night = isSunDown(forecast, startMs);
+  const summary = night ? (NIGHT_WORDS[hour.summary ?? ""] ?? hour.summary) : hour.summary;
   return (
     <>
       {clock === "00:00" ? <Note tone="ink" text={dayText(startMs, timeZone)} /> : null}
       <ListRow
         lead={clock}
-        icon={<WeatherIcon name={summaryIcon(hour.summary)} night={isSunDown(forecast, startMs)} />}
-        title={hour.summary ?? DASH}
+        icon={<WeatherIcon name={summaryIcon(hour.summary)} night={night} />}
+        title={summary ?? DASH}
         readings={[
           joinReadings(
             temperatureText(hour.tempC, forecastTemperature),

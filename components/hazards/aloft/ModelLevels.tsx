@@ -13,6 +13,7 @@ import { useHazardColumn } from "@/hooks/useWindsAloft";
 import type { Tone } from "@/theme/palettes";
 import { INTENSITY_WORDS, zuluDayText } from "@/utils/hazardText";
 import { capitalized } from "@/utils/reportText";
+import { altitudeColumn } from "./altitudeColumn";
 import { ModelRunNote } from "./ModelRunNote";
 
 const TIMES = HAZARD_HOURS_AHEAD.map((hours) => ({
@@ -38,7 +39,7 @@ function LevelRow({
       : capitalized(INTENSITY_WORDS[intensity]);
   return (
     <ListRow
-      lead={numberText(altitudeFt)}
+      lead={altitudeColumn(altitudeFt)}
       title={title}
       tone={intensity ? TONES[intensity] : "muted"}
       label={`${numberText(altitudeFt)} ft, ${title}`}

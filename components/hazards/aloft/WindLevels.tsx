@@ -12,6 +12,7 @@ import { zuluDayText } from "@/utils/hazardText";
 import { weekdayText } from "@/utils/localTime";
 import { windText } from "@/utils/reportText";
 import { joinReadings, temperatureText } from "@/utils/unitText";
+import { altitudeColumn } from "./altitudeColumn";
 import { ModelRunNote } from "./ModelRunNote";
 
 /** The first level shown is the lowest that is this far above the ground. */
@@ -50,7 +51,6 @@ export function WindLevels({ column: { times, groundFt, runAt } }: { column: Air
       />
       <Headline
         size="figure"
-        icon={arrow(shown)}
         value={wind(shown)}
         lines={[`${temperature(shown)} at ${height(shown)}, ${validAt}`]}
       />
@@ -58,7 +58,7 @@ export function WindLevels({ column: { times, groundFt, runAt } }: { column: Air
         {[...levels].reverse().map((level) => (
           <ListRow
             key={level.pressureHpa}
-            lead={numberText(level.heightFt)}
+            lead={altitudeColumn(level.heightFt)}
             icon={arrow(level)}
             title={wind(level)}
             readings={[joinReadings(temperature(level), `${level.pressureHpa} hPa`)]}

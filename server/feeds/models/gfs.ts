@@ -61,8 +61,10 @@ export function readGfsStep(file: Buffer, nodes: Position[], runAtMs: number, ti
     requireGrib(field?.grid.columns === grid.columns, `no field ${parameter} at ${surface}/${level}`);
     const values = field.values();
     const sampled = new Float32Array(points.length);
-    for (let node = 0; node < points.length; node++) sampled[node] = values[points[node]!]! * factor + offset;
-    requireGrib(sampled.every(Number.isFinite), `field ${parameter} has gaps`);
+    let sum = 0;
+    for (let node = 0; node < points.length; node++)
+      sum += sampled[node] = values[points[node]!]! * factor + offset;
+    requireGrib(Number.isFinite(sum), `field ${parameter} has gaps`);
     return sampled;
   }
 

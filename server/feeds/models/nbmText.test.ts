@@ -22,7 +22,9 @@ const BULLETIN = ` KAAA   NBM  NBH GUIDANCE    1/31/2027  2200 UTC
 
 async function stepsIn(texts, stationId) {
   const bulletins = await Promise.all(texts.map((text) => readNbmBulletin(text, GUIDANCE_ROWS)));
-  return toGuidanceSet(packGuidance(bulletins, [stationId], 0)).stepsFor(stationId);
+  return toGuidanceSet(packGuidance(bulletins, [stationId], bulletins[0].runAtMs + 3_600_000)).stepsFor(
+    stationId,
+  );
 }
 
 test("touching cells, no ceiling, north, calm and missing are kept apart", async () => {
@@ -73,14 +75,14 @@ test("a damaged bulletin is read or refused", async () => {
 describeRecordings("real bulletins", () => {
   const textOf = (path) => recorded(`aviation/${path}.txt`).toString();
 
-  test("the three-hourly product carries on where the hourly one ends", async () => {
+  test("hourly steps are followed by three-hourly ones, across both products", async () => {
     const steps = await stepsIn(textOf("retyped/nbm-kpmv-2026-10-24-03z").split(/(?<=\n)\n/), "KPMV");
     expect(steps.map(({ timeMs }) => (timeMs - Date.parse("2026-10-24T03:00Z")) / 3_600_000)).toEqual([
-      ...Array.from({ length: 25 }, (_, hour) => hour + 1),
-      ...Array.from({ length: 16 }, (_, step) => 27 + 3 * step),
+      ...Array.from({ length: 9 }, (_, hour) => hour + 1),
+      ...Array.from({ length: 21 }, (_, step) => 12 + 3 * step),
     ]);
     expect(steps[2]).toMatchObject({ ceilingFt: 14_000, windDirDeg: 170, windKt: 9, gustKt: 18, tempC: 18 });
-    expect(steps[40]).toMatchObject({ ceilingFt: 7000, visibilitySm: 10, thunderPercent: 5, dewpointC: 8 });
+    expect(steps[29]).toMatchObject({ ceilingFt: 7000, visibilitySm: 10, thunderPercent: 5, dewpointC: 8 });
   });
 
   test("a header without its version", async () => {

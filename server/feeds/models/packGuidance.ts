@@ -9,6 +9,11 @@ type Row = (typeof GUIDANCE_ROWS)[number];
 
 const UNLIMITED_CEILINGS = [-88, 888];
 const NORTH_TENS_DEG = 36;
+const HOURLY_FOR_MS = 8 * HOUR_MS;
+/** A large area gives up the third day, so that its weather still fits one small reply. */
+const LARGE_AREA = { stations: 300, reachMs: 57 * HOUR_MS };
+/** Finer than this is noise, and costly to send. */
+const THUNDER_STEP_PERCENT = 5;
 
 /** Each later bulletin only carries on from where the one before it ends. */
 export function joinedSteps<Label extends string>(
@@ -36,7 +41,21 @@ function packSteps(steps: NbmStep<Row>[], timesMs: number[]): string {
     gustKt: series(({ GST }) => GST),
     tempC: series(({ TMP }) => fahrenheitToCelsius(TMP)),
     dewpointC: series(({ DPT }) => fahrenheitToCelsius(DPT)),
-    thunderPercent: series(({ T01, T03 }) => (Number.isNaN(T01) ? T03 : T01)),
+    thunderPercent: series(
+      ({ T01, T03 }) =>
+        THUNDER_STEP_PERCENT * Math.floor((Number.isNaN(T03) ? T01 : T03) / THUNDER_STEP_PERCENT),
+    ),
+  });
+}
+
+/** Hourly for as long as guidance can pass a flight, and then three-hourly, which is a third of the size. */
+function stepsToSend(bulletins: NbmBulletin<Row>[], stationId: string, nowMs: number): NbmStep<Row>[] {
+  const coarse = new Map(bulletins[1]?.stepsOf(stationId).map((step) => [step.timeMs, step]));
+  return joinedSteps(bulletins, stationId).flatMap((step) => {
+    if (step.timeMs <= nowMs - 2 * HOUR_MS) return [];
+    if (step.timeMs <= nowMs + HOURLY_FOR_MS) return [step];
+    if (step.timeMs % (3 * HOUR_MS) !== 0) return [];
+    return [{ ...step, T03: coarse.get(step.timeMs)?.T03 ?? step.T03 }];
   });
 }
 
@@ -47,11 +66,9 @@ export function packGuidance(
   nowMs: number,
 ): GuidancePack {
   const runAtMs = Math.min(...bulletins.map((bulletin) => bulletin.runAtMs));
+  const untilMs = stationIds.length > LARGE_AREA.stations ? nowMs + LARGE_AREA.reachMs : Infinity;
   const stations = [...new Set(stationIds)]
-    .map((id) => ({
-      id,
-      steps: joinedSteps(bulletins, id).filter(({ timeMs }) => timeMs > nowMs - 2 * HOUR_MS),
-    }))
+    .map((id) => ({ id, steps: stepsToSend(bulletins, id, nowMs).filter(({ timeMs }) => timeMs <= untilMs) }))
     .filter(({ steps }) => steps.length > 0);
   const timesMs = [...new Set(stations.flatMap(({ steps }) => steps.map(({ timeMs }) => timeMs)))].sort(
     (a, b) => a - b,

@@ -5,8 +5,8 @@ import { intervalOf, nodeName, packNode, type NodeForecast, type WindGrid } from
 import type { GfsRun, GfsStep } from "./gfs";
 import { nodeIndex, nodesOf, regionOf } from "./gfsRegions";
 
-/** The heights of the old winds aloft bulletin, and sea level. */
-const ALTITUDES_FT = [0, 3000, 6000, 9000, 12_000, 18_000, 24_000, 30_000];
+/** Closest together where light aircraft cruise. */
+const ALTITUDES_FT = [0, 3000, 6000, 9000, 12_000, 18_000, 30_000];
 const REACH_MS = 54 * HOUR_MS;
 
 /** The whole degrees inside the cells and on their edges. */
