@@ -97,7 +97,7 @@ export default function CrosswindScreen(): ReactElement {
       />
       {ends.length > 0 ? (
         <Choices
-          caption="Runway"
+          caption="Runway (Closures Not Checked)"
           options={ends.map(({ id }) => ({ value: id, title: id }))}
           value={onEnd ? end?.id : null}
           onChange={chooseEnd}

@@ -81,7 +81,7 @@ function Card({ aircraft }: { aircraft: Saved<AircraftProfile> }): ReactElement 
           runwayFt: {
             caption: "Runway Length",
             unit: "ft",
-            hint: end && typed.runwayFt === filled.runwayFt ? `Runway ${end.id}` : undefined,
+            hint: end && typed.runwayFt === filled.runwayFt ? `Runway ${end.id}, if open` : undefined,
           },
           marginPercent: { caption: "Added Margin", unit: "%", placeholder: "0" },
         }}

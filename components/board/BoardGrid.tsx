@@ -3,15 +3,28 @@ import { View } from "react-native";
 import { useFocusPlace } from "@/hooks/useFocusPlace";
 import { TileFace, type TileProps } from "./TileFace";
 import { DashboardTile, LogbookTile } from "./tiles/FlyingTiles";
-import { AdvisoriesTile, PirepsTile } from "./tiles/HazardTiles";
-import { DensityAltitudeTile, StationTile } from "./tiles/AirportTiles";
+import { AdvisoriesTile, PirepsTile, WarningsTile } from "./tiles/HazardTiles";
+import {
+  atFocusAirport,
+  CrosswindTile,
+  DensityAltitudeTile,
+  NotamsTile,
+  RunwayTile,
+  StationTile,
+} from "./tiles/AirportTiles";
+import { ForecastTile } from "./tiles/ForecastTile";
 import { TOOLS, type ToolId } from "./tools";
 import { tileFrame, useGrid } from "./useBoard";
 import { ADD_A_PLACE, addPlace, useOpenTool } from "./useOpenTool";
 
 const LIVE_TILES: Partial<Record<ToolId, ComponentType<TileProps>>> = {
-  station: StationTile,
-  "density-altitude": DensityAltitudeTile,
+  station: atFocusAirport(StationTile),
+  diagram: atFocusAirport(RunwayTile),
+  crosswind: atFocusAirport(CrosswindTile),
+  notams: atFocusAirport(NotamsTile),
+  "density-altitude": atFocusAirport(DensityAltitudeTile),
+  forecast: ForecastTile,
+  warnings: WarningsTile,
   advisories: AdvisoriesTile,
   pireps: PirepsTile,
   dashboard: DashboardTile,

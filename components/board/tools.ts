@@ -89,14 +89,20 @@ export const TOOLS = {
     },
     true,
   ),
+  ...group(
+    "Calculators",
+    {
+      crosswind: ["Crosswind", "Filled from the METAR", "call-split", "/calculators/crosswind"],
+      "density-altitude": [
+        "Density Altitude",
+        "Filled from the METAR",
+        "thermostat",
+        "/calculators/density-altitude",
+      ],
+    },
+    true,
+  ),
   ...group("Calculators", {
-    crosswind: ["Crosswind", "Filled from the METAR", "call-split", "/calculators/crosswind"],
-    "density-altitude": [
-      "Density Altitude",
-      "Filled from the METAR",
-      "thermostat",
-      "/calculators/density-altitude",
-    ],
     e6b: ["Flight Computer", "Time, fuel, wind and airspeed", "calculate", "/calculators/e6b"],
     holding: ["Holding Entry", "Direct, parallel or teardrop", "loop", "/calculators/holding"],
     fuel: ["Fuel Planner", "Trip, taxi and reserve", "local-gas-station", "/calculators/fuel"],

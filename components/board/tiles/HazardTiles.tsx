@@ -4,6 +4,7 @@ import { NEARBY_ADVISORY_NM } from "@/engine/weather/nearby";
 import { useFocusPlace } from "@/hooks/useFocusPlace";
 import { PIREP_RADIUS_NM, useNearbyAdvisories, useNearbyPireps } from "@/hooks/useHazards";
 import { useNow } from "@/hooks/useNow";
+import { useWarnings } from "@/hooks/useWarnings";
 import { HAZARD_TITLES, pirepTitle } from "@/utils/hazardText";
 import { countFace, feedFace } from "./faces";
 
@@ -29,6 +30,20 @@ export function PirepsTile(tile: TileProps): ReactElement {
         ...pireps.slice(0, 4).map(pirepTitle),
       ],
     };
+  });
+  return <TileFace tile={tile} {...face} />;
+}
+
+export function WarningsTile(tile: TileProps): ReactElement {
+  const place = useFocusPlace();
+  const face = feedFace(useWarnings(place), useNow(), ({ alerts, unreadCount }) => {
+    const titles = alerts.map(({ title, certain }) => (certain ? title : `Possibly: ${title}`));
+    const counted = countFace(
+      alerts.length,
+      unreadCount === 0,
+      alerts.length > 0 ? titles : [`None for ${place?.icao ?? place?.name}`],
+    );
+    return alerts.some(({ kind }) => kind === "warning") ? { ...counted, tone: "bad" } : counted;
   });
   return <TileFace tile={tile} {...face} />;
 }

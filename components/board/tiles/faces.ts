@@ -11,6 +11,13 @@ const CAUSES: Record<FeedFailure, string> = {
   "not-covered": "Not covered",
 };
 
+export const CHECKING: Face = {
+  value: DASH,
+  tone: "muted",
+  lines: [],
+  status: { text: "Checking…", tone: "muted" },
+};
+
 /** For a feed without data: a dash, never a zero or a word of comfort. */
 export function missingFace({ failure }: Feed<unknown>): Face {
   return failure
@@ -20,11 +27,11 @@ export function missingFace({ failure }: Feed<unknown>): Face {
         lines: ["Could not check"],
         status: { text: CAUSES[failure], tone: "caution" },
       }
-    : { value: DASH, tone: "muted", lines: [], status: { text: "Checking…", tone: "muted" } };
+    : CHECKING;
 }
 
 export function oldFace(face: Face, timeMs: number, nowMs: number): Face {
-  const was = face.value && `Was ${face.value}`;
+  const was = face.value !== DASH && `Was ${face.value}`;
   return {
     value: "Stale",
     tone: "caution",
@@ -39,7 +46,7 @@ export function feedFace<T>(feed: Feed<T>, nowMs: number, read: (data: T) => Fac
   const fetchedAtMs = Date.parse(feed.fetchedAt);
   const face = read(feed.data);
   if (isOldCopy(feed, nowMs)) return oldFace(face, fetchedAtMs, nowMs);
-  return { ...face, status: { text: ageText(fetchedAtMs, nowMs), tone: "muted" } };
+  return { status: { text: ageText(fetchedAtMs, nowMs), tone: "muted" }, ...face };
 }
 
 export const NO_AIRPORT: Face = { value: DASH, tone: "muted", lines: ["No airport is near this place"] };
