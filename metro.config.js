@@ -8,16 +8,17 @@ config.transformer.babelTransformerPath = require.resolve("react-native-svg-tran
 config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== "svg");
 config.resolver.sourceExts.push("svg");
 
-const BROWSER_DIMENSIONS = path.join(__dirname, "theme/useBrowserDimensions.ts");
+const forTv = process.env.EXPO_TV === "1";
+
+function replacement(name, platform) {
+  if (name.endsWith("/useWindowDimensions") && (forTv || platform === "web"))
+    return path.join(__dirname, "theme/usePageWindow.ts");
+  return forTv ? TV_STAND_INS[name] : undefined;
+}
 
 config.resolver.resolveRequest = (context, name, platform) => {
-  const standIn =
-    name.endsWith("/exports/useWindowDimensions") && context.originModulePath !== BROWSER_DIMENSIONS
-      ? BROWSER_DIMENSIONS
-      : process.env.EXPO_TV === "1" && TV_STAND_INS[name];
-  return standIn
-    ? { type: "sourceFile", filePath: standIn }
-    : context.resolveRequest(context, name, platform);
+  const filePath = replacement(name, platform);
+  return filePath ? { type: "sourceFile", filePath } : context.resolveRequest(context, name, platform);
 };
 
 module.exports = config;

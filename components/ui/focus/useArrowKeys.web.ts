@@ -66,7 +66,8 @@ function move(focused: HTMLElement, direction: Direction): void {
   const target = inArea
     ? (next ?? nearest(edge || from, outside, direction))
     : nearest(from, [...outside, ...(sign > 0 ? inside : inView)], direction);
-  target?.element.focus();
+  if (target) target.element.focus();
+  else if (area) area.scrollTop += sign * area.clientHeight * SCROLL_SHARE;
 }
 
 function onKey(event: KeyboardEvent): void {

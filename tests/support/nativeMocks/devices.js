@@ -32,3 +32,36 @@ jest.mock("react-native-cloud-storage", () => {
     CloudStorage: Object.fromEntries(Object.entries(calls).map(promised)),
   };
 });
+
+Object.assign(globalThis.deviceExtras, { timeline: [], watch: null, androidWidgets: {}, tasks: {} });
+
+jest.mock("expo-widgets", () => ({
+  createWidget: () => ({
+    updateTimeline: (timeline) => Object.assign(globalThis.deviceExtras, { timeline }),
+  }),
+}));
+jest.mock("@expo/ui/swift-ui", () => ({}));
+jest.mock("@expo/ui/swift-ui/modifiers", () => ({}));
+jest.mock("react-native-watch-connectivity", () => ({
+  updateApplicationContext: (watch) => Object.assign(globalThis.deviceExtras, { watch }),
+}));
+jest.mock("expo-task-manager", () => ({
+  defineTask: (_name, task) => (globalThis.deviceExtras.tasks.ios = task),
+}));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: {},
+  registerTaskAsync: () => Promise.resolve(),
+}));
+jest.mock("react-native-android-widget", () => {
+  const { buildWidgetTree } = jest.requireActual("react-native-android-widget/src/api/build-widget-tree");
+  const { androidWidgets, tasks } = globalThis.deviceExtras;
+  const drawer = (widgetName) => (widget) => (androidWidgets[widgetName] = buildWidgetTree(widget));
+  return {
+    ...jest.requireActual("react-native-android-widget"),
+    requestWidgetUpdate: ({ widgetName, renderWidget }) => drawer(widgetName)(renderWidget()),
+    registerWidgetTaskHandler(handler) {
+      const widgetName = "Medium";
+      tasks.android = () => handler({ widgetInfo: { widgetName }, renderWidget: drawer(widgetName) });
+    },
+  };
+});
