@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useStore } from "zustand";
 import type { Place } from "@/engine/airports/places";
 import { createPlaceSearch, type SearchMatch } from "@/engine/airports/search";
@@ -21,6 +21,8 @@ interface Matches {
   matches: SearchMatch[];
   /** Until it is "ready", only the ids of public US fields are found. */
   state: "loading" | "failed" | "ready";
+  /** Waits for the lists if it has to. Undefined when the text has changed or the page closed meanwhile. */
+  bestMatch(): Promise<SearchMatch | undefined>;
 }
 
 /** The lists are loaded on the first keystroke, or before it when `eager`. */
@@ -32,7 +34,18 @@ export function usePlaceSearch(typed: string, airportsOnly: boolean, eager: bool
     () => search?.(typed, { airportsOnly }) ?? (byId ? [byId] : []),
     [search, typed, airportsOnly, byId],
   );
-  return { matches, state: search ? "ready" : failed ? "failed" : "loading" };
+  const onShow = useRef<string | null>(typed);
+  useEffect(() => {
+    onShow.current = typed;
+    return () => void (onShow.current = null);
+  }, [typed]);
+
+  async function bestMatch(): Promise<SearchMatch | undefined> {
+    const best = matches[0] ?? (await placeSearch.load())?.(typed, { airportsOnly })[0];
+    return onShow.current === typed ? best : undefined;
+  }
+
+  return { matches, bestMatch, state: search ? "ready" : failed ? "failed" : "loading" };
 }
 
 export interface Surroundings {

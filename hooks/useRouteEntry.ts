@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { create } from "zustand";
 import { airportWaypoint } from "@/engine/airports/waypoints";
 import type { Waypoint } from "@/engine/core/trips";
@@ -84,6 +84,8 @@ export function useRouteEntry(
   const answer = answered?.text === text && answered.kept === kept ? answered.answer : undefined;
   // Loaded while the pilot types, so that Enter answers at once.
   useAirports();
+  // A lookup that outlasts its page must not open a route over another screen.
+  useEffect(() => () => void (latestRequest.current += 1), []);
 
   function change(typed: string | undefined): void {
     latestRequest.current += 1;

@@ -62,7 +62,7 @@ function NewRoute(): ReactElement {
     <>
       <RouteTextField
         entry={entry}
-        hint="Airports, navaids, fixes or coordinates. Each airport is a stop."
+        hint="Each airport is a stop. Navaids, fixes and coordinates are flown over."
         submitTitle="Check This Trip"
       />
       <TextAction size="row" title="Pick an Airport" onPress={addAirport} />

@@ -35,10 +35,10 @@ const TABLES: Record<
   },
   envelope: {
     caption: "CG Envelope",
-    row: "Corner",
+    row: "Weight",
     note: "The limits at each weight where the envelope bends, up to its heaviest.",
     columns: {
-      weightLb: { caption: "Corner", unit: "lb", keypad: "number" },
+      weightLb: { caption: "Weight", unit: "lb", keypad: "number" },
       fwdCgIn: { caption: "Forward", unit: "in", keypad: "figures" },
       aftCgIn: { caption: "Aft", unit: "in", keypad: "figures" },
     },

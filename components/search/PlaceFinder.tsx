@@ -31,11 +31,16 @@ interface PlaceFinderProps {
 export function PlaceFinder({ airportsOnly = false, onChoose }: PlaceFinderProps): ReactElement {
   const [typed, setTyped] = useState("");
   const favorites = useFavorites().filter(({ icao }) => icao || !airportsOnly);
-  const { matches, state } = usePlaceSearch(typed, airportsOnly, favorites.length === 0);
+  const { matches, state, bestMatch } = usePlaceSearch(typed, airportsOnly, favorites.length === 0);
   const { found, locate } = useSurroundings();
   const dataDate = useAirportDataDate();
   const searching = typed.trim().length >= SHORTEST_QUERY;
   const prompt = airportsOnly ? "Search for an airport" : "Search for an airport or town";
+
+  async function chooseBest(): Promise<void> {
+    const match = await bestMatch();
+    if (match) onChoose(placeOf(match));
+  }
 
   const overFavorites = (
     <>
@@ -55,7 +60,7 @@ export function PlaceFinder({ airportsOnly = false, onChoose }: PlaceFinderProps
           autoFocus={favorites.length === 0}
           value={typed}
           onChange={setTyped}
-          onSubmit={() => matches[0] && onChoose(placeOf(matches[0]))}
+          onSubmit={chooseBest}
           trailing={typed ? <IconButton name="close" label="Clear" onPress={() => setTyped("")} /> : null}
         />
       </View>

@@ -65,11 +65,15 @@ const INITIALS = /^(Afb|Aaf|Ahp|Nas|Mcas|Angb|Arb|Llc|Stol|Usa|Ii|Iii)$/;
 
 /** The FAA writes in capitals, with its own abbreviations. */
 function readableName(listed: string): string {
-  return listed.replace(/[A-Z]+(?:'S\b)?/g, (word) => {
-    const cased = word[0] + word.slice(1).toLowerCase();
-    if (INITIALS.test(cased)) return word;
-    return SPELLED_OUT[cased] ?? cased.replace(/^Mc(.)/, (_, letter: string) => `Mc${letter.toUpperCase()}`);
-  });
+  return listed
+    .replace(/[A-Z]+(?:'S\b)?/g, (word) => {
+      const cased = word[0] + word.slice(1).toLowerCase();
+      if (INITIALS.test(cased)) return word;
+      return (
+        SPELLED_OUT[cased] ?? cased.replace(/^Mc(.)/, (_, letter: string) => `Mc${letter.toUpperCase()}`)
+      );
+    })
+    .replace(/ (And|Of|At|On|The)(?= )/g, (small) => small.toLowerCase());
 }
 
 function toRunway(listed: FaaRunway, field: Position): Runway {

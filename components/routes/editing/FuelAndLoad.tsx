@@ -54,7 +54,7 @@ export function FuelAndLoad({ route, aircraft, onChange }: FuelAndLoadProps): Re
             <SavedField
               caption="Reserve"
               unit="min"
-              hint="Never under the legal one."
+              hint="If more than legal."
               stored={route.reserveMin}
               schema={routeFields.reserveMin}
               onSave={(reserveMin) => onChange({ reserveMin })}

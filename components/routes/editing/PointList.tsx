@@ -63,7 +63,7 @@ export function PointList({ route: { id, waypoints } }: { route: Saved<Route> })
           >
             <ListRow
               title={point.ident}
-              readings={[point.name, roleText(waypoints, index), next && legText(point, next)]}
+              readings={[joinReadings(point.name, roleText(waypoints, index)), next && legText(point, next)]}
               onPress={() => router.push(`/routes/${id}/point?index=${index}`)}
             />
           </OrderedRow>

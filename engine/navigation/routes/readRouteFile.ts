@@ -157,6 +157,7 @@ function parseXml(text: string): unknown {
 
 /** Reads Garmin .fpl, in ForeFlight's dialect too, and GPX. One bad point refuses the whole file. */
 export function readRouteFile(text: string, airports: AirportIndex): { routes: ImportedRoute[] } | Refusal {
+  if (text.trim() === "") return { problem: "This file is empty." };
   if (!/<(\w+:)?(flight-plan|gpx)\b/.test(text)) return { problem: "This is not a Garmin .fpl or GPX file." };
   try {
     const root = parseXml(text.trim());
