@@ -5,6 +5,7 @@ import { distanceNm, type Position } from "@/engine/core/geometry";
 import { distanceToRingNm } from "@/engine/core/polygons";
 import type { Pirep } from "@/engine/core/reports";
 import type { AreaWeather } from "@/engine/weather/area";
+import { loadAirports } from "@/server/airports";
 import type { ModelFeeds } from "@/server/feeds/models/feeds";
 import { listFor, US_REGIONS, type HeldAdvisories } from "./advisories/heldAdvisories";
 import type { AviationFeeds } from "./feeds";
@@ -19,6 +20,20 @@ const TFR_TEXT_CHARS = 1_200;
 function cellCenter(cell: CellId): Position {
   const { lat, lon } = cellCorner(cell);
   return { lat: lat + CELL_DEG / 2, lon: lon + CELL_DEG / 2 };
+}
+
+const airportIdsByCell = new Map<CellId, string[]>();
+
+/** An airport has guidance even while its own station is silent. */
+function airportStationIds(cell: CellId): string[] {
+  if (!airportIdsByCell.has(cell)) {
+    const near = loadAirports().near(cellCenter(cell), CELL_RADIUS_NM);
+    airportIdsByCell.set(
+      cell,
+      near.flatMap(({ airport }) => (cellOf(airport) === cell ? airport.stationId : [])),
+    );
+  }
+  return airportIdsByCell.get(cell)!;
 }
 
 function touches({ polygon }: Advisory | Tfr, centers: Position[]): boolean {
@@ -61,12 +76,11 @@ export async function gatherArea(
   ]);
   const observed = mapFeed(metars, ({ byCell }) => reportsIn(byCell, cells));
   const forecast = mapFeed(tafs, ({ byCell }) => reportsIn(byCell, cells).map(tafReport));
-  const stationIds = [
-    ...new Set([...(observed.data ?? []), ...(forecast.data ?? [])].map(({ stationId }) => stationId)),
-  ];
+  const reportingIds = [...(observed.data ?? []), ...(forecast.data ?? [])].map(({ stationId }) => stationId);
+  const stationIds = [...new Set([...reportingIds, ...cells.flatMap(airportStationIds)])];
 
   const centers = cells.map(cellCenter);
-  const regions = [...US_REGIONS, ...stationIds.map((id) => id[0]!)];
+  const regions = [...US_REGIONS, ...reportingIds.map((id) => id[0]!)];
   const hazardsHere = (held: HeldAdvisories): AdvisoryList => ({
     ...listFor(held, regions),
     advisories: held.advisories.filter(

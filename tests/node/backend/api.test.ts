@@ -115,6 +115,12 @@ describe("an area", () => {
     expect(weather.tfrs.data).toEqual([]);
   });
 
+  test("has its airports' guidance while the reports are down", async () => {
+    const rig = relayOn({ faults: { "/awc/": "500", "/nomads/": "500" } });
+    const { guidance } = await tripWeatherFrom(rig, airportsOf("KAMW"));
+    expect(guidance.data.stepsFor("KAMW").length).toBeGreaterThan(20);
+  });
+
   test("reaches across the antimeridian", async () => {
     const polygon = [
       [179, 51],

@@ -21,7 +21,7 @@ const PARTS = {
 };
 
 /** Lists that do not change by the day, and readings that carry their own times, by which they are dropped. */
-const UNDATED = /Navaids|NWS (points|stations|observations)|UV/;
+const UNDATED = /Navaids|NWS (points|stations|observations)|UV|radar sites/;
 
 async function judge(rig) {
   const weather = await tripWeatherFrom(rig, AIRPORTS);

@@ -70,8 +70,9 @@ const reply = v.union([
 ]);
 
 function ringsOf(record: Bulletin, text: string): Position[][] {
-  const [, wideNm, diameterNm] = /(\d+) ?NM WID|\b(?:DIAM |D)(\d+)/.exec(text) ?? [];
-  const radiusNm = Number(wideNm ?? diameterNm ?? USUAL_WIDTH_NM) / 2;
+  const [, withinNm] = /WI (\d+) ?NM OF/.exec(text) ?? [];
+  const [, wideNm, diameterNm] = /(\d+) ?NM WID|(?:DIAM |TS D)(\d+)/.exec(text) ?? [];
+  const radiusNm = Number(withinNm ?? Number(wideNm ?? diameterNm ?? USUAL_WIDTH_NM) / 2);
   return (record.coords ?? record.geometry ?? []).flatMap((path) => {
     const cornerCount = new Set(path.map(({ lat, lon }) => `${lat} ${lon}`)).size;
     const isClosed = path[0]?.lat === path.at(-1)?.lat && path[0]?.lon === path.at(-1)?.lon;
