@@ -15,7 +15,7 @@ self.addEventListener("push", (event) => {
 });
 
 async function openWarning(message) {
-  const [open] = await self.clients.matchAll({ type: "window" });
+  const [open] = await self.clients.matchAll({ type: "window", includeUncontrolled: true });
   if (!open)
     return self.clients.openWindow(
       `/weather/advisory/${encodeURIComponent(message.id)}${message.sample ? "" : "?live=1"}`,

@@ -56,11 +56,20 @@ async function settle(area: Saved<AlertArea>): Promise<void> {
   }
 }
 
+/** An area set before the first reply could not know that this backend serves only samples. */
+function adoptIntoDemo(id: string): void {
+  const source = connection.getState();
+  const area = alertAreas.get(id);
+  if (area && !area.sample && area.registeredAs === null && isSample(source) && !source.sampleChosen)
+    changeAlertArea(id, { sample: true });
+}
+
 async function settleAll(): Promise<void> {
   await alertAreas.open();
   pushState.setState({ permission: await pushDevice.permission() });
   let problem: PushProblem | null = null;
   for (const { id } of alertAreas.store.getState().live) {
+    adoptIntoDemo(id);
     const area = alertAreas.get(id);
     // Under sample weather the real areas are left as they are, and keep their real warnings.
     if (!area || area.sample !== isSample(connection.getState())) continue;

@@ -4,7 +4,7 @@ import Svg, { Circle, Path, Text } from "react-native-svg";
 import type { Airport } from "@/engine/core/airports";
 import { FONT_FAMILY, TYPE_SIZES } from "@/theme/sizes";
 import { usePalette, usePaletteName } from "@/theme/usePalette";
-import { outlinePath, placeLabels, townsInWindow, type Label } from "./basemap";
+import { LABEL_GAP_PT, labelEnd, outlinePath, placeLabels, townsInWindow, type Label } from "./basemap";
 import { pointInWindow, type MapWindow } from "./camera";
 import { linePath, ringPath } from "./paths";
 import type { MapArea, MapLine, MapMarker } from "./shapes";
@@ -24,7 +24,12 @@ interface MapLayersProps {
 /** With a rim in the background's color, so that it reads over radar and lines. */
 function MapLabel({ label, color, size }: { label: Label; color: string; size: number }): ReactElement {
   const { background } = usePalette();
-  const text = { x: label.x + 7, y: label.y + size * 0.35, fontFamily: FONT_FAMILY, fontSize: size };
+  const text = {
+    x: label.x + LABEL_GAP_PT,
+    y: label.y + size * 0.35,
+    fontFamily: FONT_FAMILY,
+    fontSize: size,
+  };
   return (
     <>
       <Text {...text} stroke={background} strokeWidth={3} strokeLinejoin="round" fill={background}>
@@ -37,6 +42,29 @@ function MapLabel({ label, color, size }: { label: Label; color: string; size: n
   );
 }
 
+function AreaShape({ area, window }: { area: MapArea; window: MapWindow }): ReactElement | null {
+  const palette = usePalette();
+  const color = palette[area.tone];
+  // At night a tint would read as radar echo.
+  const fillOpacity = usePaletteName() === "night" ? 0 : 0.08;
+  const outline = { d: ringPath(window, area.polygon), strokeLinejoin: "round" } as const;
+  if (!outline.d) return null;
+  return (
+    <>
+      {area.urgent ? <Path {...outline} stroke={palette.background} strokeWidth={4} fill="none" /> : null}
+      <Path
+        {...outline}
+        stroke={color}
+        strokeWidth={area.urgent ? 2 : 1.25}
+        strokeDasharray={area.dashed ? DASHES : undefined}
+        fill={color}
+        fillOpacity={fillOpacity}
+        fillRule="evenodd"
+      />
+    </>
+  );
+}
+
 export const MapLayers = memo(function MapLayers({
   window,
   lines,
@@ -45,8 +73,6 @@ export const MapLayers = memo(function MapLayers({
   airports,
 }: MapLayersProps): ReactElement {
   const palette = usePalette();
-  // At night a tint would read as radar echo.
-  const fillOpacity = usePaletteName() === "night" ? 0 : 0.08;
   const outlines = useMemo(() => outlinePath(window), [window]);
   const townLabels = useMemo(() => townsInWindow(window, TOWNS_CONSIDERED), [window]);
 
@@ -55,15 +81,16 @@ export const MapLayers = memo(function MapLayers({
     return { ...place, text, x, y };
   };
   const isShown = ({ x, y }: Label): boolean => x >= 0 && y >= 0 && x <= window.width && y <= window.height;
+  const fits = (label: Label): boolean => isShown(label) && labelEnd(label) <= window.width;
   const dots = markers.map((marker) => locate(marker, marker.label ?? "")).filter(isShown);
   const named = placeLabels(
     dots.filter(({ text }) => text),
     [],
     0,
   );
-  const towns = placeLabels(townLabels, named, 30);
+  const towns = placeLabels(townLabels.filter(fits), named, 30);
   const fields = placeLabels(
-    airports.map((airport) => locate(airport, airport.ident)).filter(isShown),
+    airports.map((airport) => locate(airport, airport.ident)).filter(fits),
     [...named, ...towns],
     16,
   );
@@ -71,22 +98,9 @@ export const MapLayers = memo(function MapLayers({
   return (
     <Svg width={window.width} height={window.height} style={StyleSheet.absoluteFill}>
       <Path d={outlines} stroke={palette.muted} strokeWidth={0.75} strokeLinejoin="round" fill="none" />
-      {areas.map(({ id, polygon, tone, dashed }) => {
-        const path = ringPath(window, polygon);
-        return path ? (
-          <Path
-            key={id}
-            d={path}
-            stroke={palette[tone]}
-            strokeWidth={1.25}
-            strokeLinejoin="round"
-            strokeDasharray={dashed ? DASHES : undefined}
-            fill={palette[tone]}
-            fillOpacity={fillOpacity}
-            fillRule="evenodd"
-          />
-        ) : null;
-      })}
+      {areas.map((area) => (
+        <AreaShape key={area.id} area={area} window={window} />
+      ))}
       {[...towns, ...fields].map((label) => (
         <Fragment key={`${label.text}${label.y}`}>
           {"ident" in label ? (
@@ -122,7 +136,12 @@ export const MapLayers = memo(function MapLayers({
         />
       ))}
       {named.map((label) => (
-        <MapLabel key={label.id} label={label} color={palette.ink} size={TYPE_SIZES.caption.fontSize} />
+        <MapLabel
+          key={label.id}
+          label={fits(label) ? label : { ...label, x: 2 * label.x - labelEnd(label) - LABEL_GAP_PT }}
+          color={palette.ink}
+          size={TYPE_SIZES.caption.fontSize}
+        />
       ))}
     </Svg>
   );

@@ -13,7 +13,7 @@ const pack = require("@/assets/data/map.json") as MapPack;
 
 const SHORTEST_STROKE_PT = 2;
 const LETTER_WIDTH_PT = TYPE_SIZES.caption.fontSize * 0.62;
-const LABEL_GAP_PT = 7;
+export const LABEL_GAP_PT = 7;
 
 export interface Label {
   text: string;
@@ -64,6 +64,10 @@ export function townsInWindow(window: MapWindow, most: number): Label[] {
   return labels;
 }
 
+export function labelEnd({ x, text }: Label): number {
+  return x + LABEL_GAP_PT + text.length * LETTER_WIDTH_PT;
+}
+
 /** The candidates that stay `clearancePt` clear of the labels already placed, and of each other. */
 export function placeLabels<T extends Label>(
   candidates: readonly T[],
@@ -71,7 +75,7 @@ export function placeLabels<T extends Label>(
   clearancePt: number,
 ): T[] {
   const taken = [...placed];
-  const end = ({ x, text }: Label): number => x + LABEL_GAP_PT + text.length * LETTER_WIDTH_PT + clearancePt;
+  const end = (label: Label): number => labelEnd(label) + clearancePt;
   return candidates.filter((label) => {
     const isClear = taken.every(
       (other) =>

@@ -88,7 +88,7 @@ export function linePath(window: MapWindow, { points, arrow }: MapLine): string 
   return `${shaft}M${barb(-0.5)}L${pointText(tip)}L${barb(0.5)}`;
 }
 
-/** The smallest pressable area at a spot, given in points from the window's middle. */
+/** The area that a tap opens at a spot, given in points from the window's middle. */
 export function areaAt(
   window: MapWindow,
   areas: readonly MapArea[],
@@ -106,5 +106,5 @@ export function areaAt(
       return { area, hit: awayNm <= (isSmall ? slackNm : 0), extent: (right - left) * (bottom - top) };
     })
     .filter(({ hit }) => hit)
-    .sort((a, b) => a.extent - b.extent)[0]?.area;
+    .sort((a, b) => Number(!a.area.urgent) - Number(!b.area.urgent) || a.extent - b.extent)[0]?.area;
 }

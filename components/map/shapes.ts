@@ -19,6 +19,8 @@ export interface MapArea {
   polygon: readonly LonLat[];
   tone: Tone;
   dashed?: boolean;
+  /** Drawn bolder, and first in line for a tap. */
+  urgent?: boolean;
   /** Where areas overlap, a tap goes to the smallest. Offer the same choice as a list too. */
   onPress?(): void;
 }

@@ -25,6 +25,6 @@ export function RadarLegend(): ReactElement {
 
 const styles = StyleSheet.create({
   levels: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.hair, paddingTop: SPACE.small },
-  level: { flexGrow: 1, gap: SPACE.hair },
+  level: { flexGrow: 1, minWidth: "19%", gap: SPACE.hair },
   swatch: { height: SPACE.small },
 });

@@ -27,6 +27,7 @@ export function toAreas(items: readonly RadarItem[]): MapArea[] {
       polygon,
       tone: OVERLAYS[kind].tone,
       dashed: OVERLAYS[kind].dashed || index >= rings.length,
+      urgent: kind === "warning",
       onPress: () => openAdvisory(id),
     })),
   );

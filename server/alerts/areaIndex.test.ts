@@ -31,7 +31,7 @@ test("finds the same areas as measuring to every ring, across the antimeridian t
         const index = createAreaIndex();
         areas.forEach(index.add);
         const measured = areas.filter((area) => distanceToRingNm(area, ring) * SM_PER_NM <= area.radiusMi);
-        expect(new Set(index.touching([ring]))).toEqual(new Set(measured.map(({ id }) => id)));
+        expect(new Set(index.touching([ring]))).toEqual(new Set(measured));
       },
     ),
     { seed: 5, numRuns: 200 },

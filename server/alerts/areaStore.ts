@@ -20,7 +20,7 @@ export interface AreaStore {
   removeToken(token: string): void;
 }
 
-const PLACE = "id, lat, lon, radiusMi";
+const PLACE = "id, platform, lat, lon, radiusMi";
 
 export function createAreaStore(database: Database, maxAreas: number): AreaStore {
   const all = createAreaIndex();
@@ -32,7 +32,8 @@ export function createAreaStore(database: Database, maxAreas: number): AreaStore
     for (const area of areas) for (const index of [all, fresh]) index.remove(area);
   }
 
-  for (const area of select(`SELECT ${PLACE} FROM areas`, [])) all.add(area);
+  // Neighbors then lie together in memory, which makes matching much faster.
+  for (const area of select(`SELECT ${PLACE} FROM areas ORDER BY floor(lat), lon`, [])) all.add(area);
 
   return {
     all,

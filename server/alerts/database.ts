@@ -10,6 +10,7 @@ const SCHEMA = `
   PRAGMA secure_delete = ON;
   PRAGMA foreign_keys = ON;
   PRAGMA cache_size = -16000;
+  PRAGMA temp_store = MEMORY;
 
   CREATE TABLE IF NOT EXISTS areas (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -30,13 +31,17 @@ const SCHEMA = `
   -- A row is waiting to be sent while it names a message.
   CREATE TABLE IF NOT EXISTS deliveries (
     event INTEGER NOT NULL REFERENCES events ON DELETE CASCADE,
-    area INTEGER NOT NULL REFERENCES areas ON DELETE CASCADE,
+    area INTEGER NOT NULL,
     platform TEXT NOT NULL, sentRank INTEGER NOT NULL DEFAULT -1,
     message TEXT, attempts INTEGER NOT NULL DEFAULT 0, dueMs INTEGER NOT NULL,
     PRIMARY KEY (event, area)
   ) WITHOUT ROWID;
-  CREATE INDEX IF NOT EXISTS deliveriesByArea ON deliveries (area);
   CREATE INDEX IF NOT EXISTS waitingDeliveries ON deliveries (platform, dueMs) WHERE message IS NOT NULL;
+
+  -- In place of a foreign key, whose index would double the time that a large warning takes to queue.
+  CREATE TRIGGER IF NOT EXISTS forgetDeliveries AFTER DELETE ON areas BEGIN
+    DELETE FROM deliveries WHERE event IN (SELECT id FROM events) AND area = old.id;
+  END;
 `;
 
 const openHere = new Set<string>();
@@ -55,7 +60,7 @@ function isHeldByAnotherProcess(ownerFile: string): boolean {
 function takeOver(file: string): void {
   const ownerFile = `${file}.pid`;
   if (openHere.has(file) || isHeldByAnotherProcess(ownerFile))
-    throw new Error(`Another backend is using ${file}. If none is, delete ${ownerFile}.`);
+    throw new Error(`another backend is using ${file}; if none is, delete ${ownerFile}`);
   mkdirSync(dirname(file), { recursive: true });
   rmSync(`${file}.lock`, { recursive: true, force: true });
   writeFileSync(ownerFile, String(process.pid));

@@ -1,4 +1,5 @@
 import type { Database } from "node-sqlite3-wasm";
+import { PUSH_PLATFORMS } from "@/engine/core/storms";
 import { HOUR_MS } from "@/engine/core/time";
 import type { PlacedAlert } from "@/server/feeds/storms/alertFeed";
 import type { AreaIndex } from "./areaIndex";
@@ -17,11 +18,13 @@ export function createMatcher(database: Database, areas: AreaStore): Matcher {
   let matchedAs = new Map<number, string>();
 
   function eventOf(alert: PlacedAlert, nowMs: number): number {
-    const linked = database.get(
-      `SELECT eventKey FROM messages JOIN events ON events.id = event
+    const linked = alert.eventKey
+      ? null
+      : database.get(
+          `SELECT eventKey FROM messages JOIN events ON events.id = event
        WHERE messages.id IN (SELECT value FROM json_each(?)) ORDER BY event`,
-      JSON.stringify(alert.eventKey ? [] : [alert.id, ...alert.earlierIds]),
-    );
+          JSON.stringify([alert.id, ...alert.earlierIds]),
+        );
     const { id } = database.get(
       "INSERT INTO events (eventKey, seenMs) VALUES (?, ?) ON CONFLICT DO UPDATE SET seenMs = excluded.seenMs RETURNING id",
       [alert.eventKey ?? (linked?.eventKey as string | undefined) ?? alert.id, nowMs],
@@ -40,16 +43,19 @@ export function createMatcher(database: Database, areas: AreaStore): Matcher {
   /** A time long past makes it due at once, and the higher ranks first. */
   function queue(event: number, alert: PlacedAlert, among: AreaIndex): void {
     // With an outline that cannot be had, warning the whole county beats warning nobody.
-    const ids = among.touching(
+    const touched = among.touching(
       alert.outlines === "failed" ? [...alert.rings, ...alert.roughRings] : alert.rings,
     );
-    if (ids.length === 0) return;
-    database.run(
-      `INSERT INTO deliveries (event, area, platform, message, dueMs)
-       SELECT ?1, areas.id, platform, ?2, -?3 FROM json_each(?4) CROSS JOIN areas ON areas.id = value WHERE true
-       ON CONFLICT DO UPDATE SET message = ?2, attempts = 0, dueMs = -?3 WHERE ?3 > sentRank AND message IS NULL`,
-      [event, alert.id, alert.rank, JSON.stringify(ids.sort((a, b) => a - b))],
-    );
+    for (const platform of PUSH_PLATFORMS) {
+      const ids = touched.filter((area) => area.platform === platform).map(({ id }) => id);
+      if (ids.length === 0) continue;
+      database.run(
+        `INSERT INTO deliveries (event, area, platform, message, dueMs)
+         SELECT ?1, value, ?2, ?3, -?4 FROM json_each(?5) WHERE true
+         ON CONFLICT DO UPDATE SET message = ?3, attempts = 0, dueMs = -?4 WHERE ?4 > sentRank AND message IS NULL`,
+        [event, platform, alert.id, alert.rank, JSON.stringify(ids.sort((a, b) => a - b))],
+      );
+    }
   }
 
   function match(alerts: readonly PlacedAlert[], nowMs: number): Map<number, string> {

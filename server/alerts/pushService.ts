@@ -23,7 +23,7 @@ export interface PushService extends Pick<AreaStore, "save" | "remove"> {
   check(): Promise<void>;
 }
 
-/** Throws for keys that cannot be used or a database that cannot be opened, so a bad set-up stops the start. */
+/** Throws for keys that cannot be used, so that a bad set-up stops the start. */
 export function createPushService(backend: Backend, alertFeed: AlertFeed): PushService {
   const senders: Senders = {
     web: webPushSender(backend),
@@ -34,46 +34,57 @@ export function createPushService(backend: Backend, alertFeed: AlertFeed): PushS
   const file = folder && join(folder, "alerts.sqlite");
   let opened: { areas: AreaStore; match: Matcher; send: Courier } | undefined;
   let matched: Feed<PlacedAlerts> | undefined;
+  let lastProblem = "";
 
-  /** Not until the first area, so that a backend without push needs no files and polls nothing. */
-  function open(): AreaStore {
-    if (opened) return opened.areas;
+  function open(): NonNullable<typeof opened> {
+    if (opened) return opened;
     const database = openDatabase(file, backend.closed);
     const areas = createAreaStore(database, Number(backend.settings.MAX_ALERT_AREAS) || DEFAULT_MAX_AREAS);
-    opened = {
-      areas,
-      match: createMatcher(database, areas),
-      send: createCourier(backend, database, areas, senders),
-    };
-    const timer = setInterval(
-      () => check().catch((error: Error) => backend.log(`push check failed: ${error.name}`)),
-      CHECK_EVERY_MS,
-    ).unref();
-    backend.closed.addEventListener("abort", () => clearInterval(timer));
-    return areas;
+    const send = createCourier(backend, database, areas, senders);
+    return (opened = { areas, send, match: createMatcher(database, areas) });
   }
 
+  /** The database is not made until the first area, so a backend without users writes and polls nothing. */
+  const hasDatabase = (): boolean => opened !== undefined || (file !== null && existsSync(file));
+
   async function check(): Promise<void> {
-    if (!opened || opened.areas.all.count() === 0) return;
+    if (!hasDatabase()) return;
+    const { areas, match, send } = open();
+    if (areas.all.count() === 0) return;
     const feed = await alertFeed();
     if (backend.closed.aborted) return;
     if (feed.data && feed !== matched) {
-      opened.match(feed.data.alerts, backend.nowMs());
+      match(feed.data.alerts, backend.nowMs());
       matched = feed;
     }
-    await opened.send();
+    await send();
   }
 
-  if (file && existsSync(file) && Object.values(senders).some(Boolean)) open();
+  /** These come from the database and its file, and never quote a value. */
+  function noteProblem(problem: string): void {
+    if (problem && problem !== lastProblem) backend.log(`push is stopped: ${problem}`);
+    lastProblem = problem;
+  }
+
+  if (Object.values(senders).some(Boolean)) {
+    const tick = (): void =>
+      void check().then(
+        () => noteProblem(""),
+        (error: Error) => noteProblem(error.message),
+      );
+    const timer = setInterval(tick, CHECK_EVERY_MS).unref();
+    backend.closed.addEventListener("abort", () => clearInterval(timer));
+  }
 
   return {
     senders,
     check,
     save(area) {
       matched = undefined;
-      return open().save(area);
+      return open().areas.save(area);
     },
-    remove: (token, areaId) =>
-      opened || (file && existsSync(file)) ? open().remove(token, areaId) : undefined,
+    remove(token, areaId) {
+      if (hasDatabase()) open().areas.remove(token, areaId);
+    },
   };
 }

@@ -64,7 +64,7 @@ export function pushRoutes(backend: Backend, push: PushService): Hono {
         throw new HTTPException(507, { message: "This server holds all the areas it can." });
       return context.body(null, 204);
     })
-    .delete("/push/areas/:id", async (context) => {
+    .post("/push/areas/:id/removal", async (context) => {
       const { platform, token } = checked(removal, await bodyOf(context));
       push.remove(
         push.senders[platform]?.readToken(token) ?? token,

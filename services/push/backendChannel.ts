@@ -4,8 +4,8 @@ import { callBackend, TIMEOUT_MS } from "@/services/backend/request";
 import { PushError, type PushChannel } from "./pushChannel";
 import { pushDevice } from "./pushDevice";
 
-async function send(method: "PUT" | "DELETE", areaId: string, body: object): Promise<void> {
-  const answer = await callBackend(`/push/areas/${areaId}`, {
+async function send(method: "PUT" | "POST", path: string, body: object): Promise<void> {
+  const answer = await callBackend(`/push/areas/${path}`, {
     method,
     headers: { "Content-Type": "application/json" },
     body: JSON.stringify({ platform: pushDevice.platform, ...body }),
@@ -40,7 +40,7 @@ export function createBackendChannel(tokens: {
 }): PushChannel {
   async function unregister(areaId: string): Promise<void> {
     const token = tokens.get(areaId);
-    if (token) await send("DELETE", areaId, { token });
+    if (token) await send("POST", `${areaId}/removal`, { token });
   }
 
   return {

@@ -154,3 +154,45 @@ test("check 10: set an alert area, and a warning for it opens its text @everyday
   await expect(page.getByRole("heading", { name: "Sample, not real: Tornado Warning" })).toBeVisible();
   await expect(page.getByText(/An invented warning for Ames, IA/)).toBeVisible();
 });
+
+test.describe("with the service worker", () => {
+  test.use({ serviceWorkers: "allow" });
+
+  test("check 10: a Web Push message is shown, and a tap on it opens the warning", async ({
+    page,
+    context,
+    baseURL,
+  }) => {
+    await context.grantPermissions(["notifications"]);
+    const devtools = await context.newCDPSession(page);
+    const registered = new Promise((resolve) =>
+      devtools.on(
+        "ServiceWorker.workerRegistrationUpdated",
+        ({ registrations: [first] }) => first && resolve(first.registrationId),
+      ),
+    );
+    await devtools.send("ServiceWorker.enable");
+    await page.goto("/settings/alerts");
+    await page.evaluate(() => navigator.serviceWorker.ready.then(() => null));
+
+    const { data } = await (await page.request.get("/api/storms/alerts")).json();
+    const { id, title } = data.alerts.find((alert) => alert.title === "Tornado Warning");
+    await devtools.send("ServiceWorker.deliverPushMessage", {
+      origin: baseURL,
+      registrationId: await registered,
+      data: JSON.stringify({ id, title, body: "Take shelter.", sample: true, tag: "tulsa" }),
+    });
+    const [worker] = context.serviceWorkers();
+    await expect
+      .poll(() =>
+        worker.evaluate(async () => (await self.registration.getNotifications()).map((shown) => shown.title)),
+      )
+      .toEqual([title]);
+
+    await worker.evaluate(async () => {
+      const [notification] = await self.registration.getNotifications();
+      self.dispatchEvent(new NotificationEvent("notificationclick", { notification }));
+    });
+    await expect(page.getByText(/capable of producing a tornado is near Tulsa/)).toBeVisible();
+  });
+});

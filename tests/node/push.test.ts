@@ -186,7 +186,7 @@ describe.each(PUSH_PLATFORMS)("%s", (platform) => {
     receivers.decide = () => "dead";
     await push.after(0, ["ames-tornado"]);
     push.stop();
-    expect(readDatabase().areas).toEqual([]);
+    expect(readDatabase()).toMatchObject({ areas: [], deliveries: [] });
   });
 });
 
@@ -208,11 +208,11 @@ test("an area can be changed or removed only with its own token, and never read"
   const { id, token } = await push.register("ios");
   const stranger = { platform: "ios", token: receivers.newToken("ios") };
   await push.send("PUT", id, { ...stranger, ...OMAHA });
-  await push.send("DELETE", id, stranger);
+  await push.send("POST", `${id}/removal`, stranger);
   expect((await push.send("GET", id)).status).toBe(404);
   expect((await push.after(0, ["ames-tornado"])).map((each) => each.token)).toEqual([token]);
 
-  await push.send("DELETE", id, { platform: "ios", token });
+  await push.send("POST", `${id}/removal`, { platform: "ios", token });
   expect(await push.after(MINUTE_MS, ["ames-blizzard"])).toEqual([]);
 });
 
@@ -283,7 +283,7 @@ test("the database and the logs hold nothing about a user but area and token", a
   const body = { platform: "web", token, lat: 41.99217, lon: -93.62184, radiusMi: 10, name: "PRIVATE-NAME" };
   await push.send("PUT", id, body, { "User-Agent": "PRIVATE-AGENT", "X-Forwarded-For": "PRIVATE-ADDRESS" });
   const gone = await push.register("ios");
-  await push.send("DELETE", gone.id, gone);
+  await push.send("POST", `${gone.id}/removal`, gone);
   receivers.decide = () => "busy";
   await push.after(0, ["ames-tornado"]);
   push.stop();
@@ -320,7 +320,14 @@ test("killing the backend in the middle of delivery loses no area and no warning
   const { register } = areaClient((path, init) => fetch(`${first.origin}/api${path}`, init));
   const tokens = [];
   for (let count = 0; count < 90; count += 1) tokens.push((await register(PUSH_PLATFORMS[count % 3])).token);
-  await expect(start([])).rejects.toThrow("did not start");
+  const rival = await start([]);
+  const refusal = await areaClient((path, init) => fetch(`${rival.origin}/api${path}`, init)).send(
+    "PUT",
+    randomUUID(),
+    { platform: "ios", token: receivers.newToken("ios"), ...AMES },
+  );
+  expect(refusal.status).toBe(500);
+  await rival.kill();
   await first.kill();
 
   let askedCount = 0;

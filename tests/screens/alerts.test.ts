@@ -2,6 +2,9 @@ import { startLiveBackend } from "@/tests/support/liveBackend";
 import { launchApp, network, quitApp, startBackend } from "@/tests/support/phone";
 import { startPushReceivers } from "@/tests/support/pushReceivers";
 
+// Keeps Expo from laying its own fetch over the one that reaches the test backend.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+
 const AMES = { kind: "place", icao: null, name: "Ames, IA", lat: 41.9921, lon: -93.6218, order: 0 };
 const saveAmes = ({ favorites }) => favorites.save(AMES, "41.99_-93.62");
 const cleanups = [];
@@ -52,13 +55,15 @@ test("check 10: an area left pending is registered at the next launch, and a tap
 
   await quitApp();
   phonePush.tap(receivers.received[0].message);
-  const { screen, router, act, press } = await launchApp("/settings");
+  const { screen, router, act, press, waitFor: eventually } = await launchApp("/settings");
   await screen.findByText(/capable of producing a tornado is near Ames/);
 
   act(() => router.push("/settings/alerts"));
   await screen.findByText("Active");
   await press("Ames, IA", "switch");
   await screen.findByRole("switch", { name: "Ames, IA", checked: false });
+  await eventually(() => expect(screen.queryByText(/^Pending/)).toBeNull());
+  expect(network.requested.filter((url) => url.endsWith("/removal"))).toHaveLength(1);
 });
 
 test("with notifications refused, the switches are disabled beside a link to Settings", async () => {

@@ -1,5 +1,10 @@
 import { launchApp, startBackend } from "@/tests/support/phone";
 
+// Keeps Expo from laying its own fetch over the one that reaches the test backend.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+// The gesture helpers load the testing library again, inside a test, where it cannot add its hooks.
+process.env.RNTL_SKIP_AUTO_CLEANUP = "true";
+
 const TULSA = { kind: "place", icao: null, name: "Tulsa, OK", lat: 36.22, lon: -95.95, order: 0 };
 
 test("on a phone the radar is red at night, shows a failed frame, pans, and opens a tapped polygon", async () => {
@@ -36,6 +41,8 @@ test("on a phone the radar is red at night, shows a failed frame, pans, and open
   await drag(-900);
   await waitFor(() => expect(screen.queryByRole("button", warning)).toBeNull());
   await press("Recenter the Map");
+  // The gesture library takes up new handlers a tick after a render.
+  await act(() => new Promise(setImmediate));
 
   const { height } = screen.getByTestId("map").props.style;
   await act(async () => fireGestureHandler(getByGestureTestId("map-tap"), [{ x: 165, y: height / 2 }]));
