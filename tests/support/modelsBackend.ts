@@ -11,7 +11,7 @@ export function backendOnStandIn(scenario = {}, options = {}) {
     async fetch(url, init) {
       rig.asked.push(url);
       const usual = () => standIn.request(url, init);
-      return (await rig.intercept(url, usual)) ?? usual();
+      return (await rig.intercept(url, usual, init)) ?? usual();
     },
     ...options,
   });

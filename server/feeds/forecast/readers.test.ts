@@ -107,7 +107,7 @@ describeRecordings("real replies", () => {
   });
 
   test("extended guidance, joined across its two bulletins and without its climate columns", async () => {
-    const read = (name) => readNbmBulletin(recorded(`general/nbm/${name}.txt`).toString(), DAY_ROWS);
+    const read = (name) => readNbmBulletin([recorded(`general/nbm/${name}.txt`)], DAY_ROWS);
     const days = guidanceDays(joinedSteps([await read("KOKC_nbe"), await read("KOKC_nbx")], "KOKC"), -97.6);
     expect(days.map(({ date }) => Number(date.slice(8)))).toEqual([
       16, 17, 18, 19, 20, 21, 22, 23, 24, 25, 26,

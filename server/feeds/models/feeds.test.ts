@@ -130,6 +130,20 @@ describe("guidance", () => {
     expect(["2027-01-06T20:00Z", "2027-01-06T21:00Z"].map(ceilingAt)).toEqual([700, null]);
   });
 
+  test("a large bulletin is read to its end by ranges", async () => {
+    const rig = start();
+    rig.intercept = async (url, usual, { headers }) => {
+      if (!url.includes("nbh")) return undefined;
+      const text = await (await usual()).text();
+      const [first, last] = headers.Range.match(/\d+/g).map(Number);
+      return new Response((text.repeat(60) + text.replace("KAMW", "KEND")).slice(first, last + 1), {
+        status: 206,
+      });
+    };
+    expect(Object.keys((await rig.models.guidance(["KEND"])).data.stations)).toEqual(["KEND"]);
+    expect(rig.asked.filter((url) => url.includes("nbh"))).toHaveLength(2);
+  });
+
   test("with one product down, the other stands and the feed says that it failed", async () => {
     const rig = start();
     rig.intercept = (url) => (url.includes("nbh") ? new Response("", { status: 500 }) : undefined);

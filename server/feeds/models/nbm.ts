@@ -5,7 +5,9 @@ import { readNbmBulletin, type NbmBulletin } from "./nbmText";
 import { askForRun, newestRun, runPath, type RunSchedule } from "./runs";
 
 const NBM_PATH = "/blend.{date}/{hour}/text/blend_{product}tx.t{hour}z";
-const MAX_BULLETIN_BYTES = 45_000_000;
+const MAX_BULLETIN_BYTES = 48_000_000;
+const PIECE_BYTES = 3_000_000;
+const PAST_THE_END = 416;
 /** A bulletin with fewer stations than this share of the one before was cut short. */
 const LEAST_SHARE_OF_STATIONS = 0.9;
 
@@ -20,7 +22,25 @@ const SCHEDULES = {
 
 export type NbmProduct = keyof typeof SCHEDULES;
 
-/** A bulletin is about 30 MB, so they take turns: only one is ever in memory as text. */
+/** A bulletin is about 30 MB, so it is read by ranges. A server that ignores them sends it in one piece. */
+async function* piecesOf(backend: Backend, path: string): AsyncGenerator<Buffer> {
+  for (let start = 0; start < MAX_BULLETIN_BYTES; start += PIECE_BYTES) {
+    const headers = { Range: `bytes=${start}-${start + PIECE_BYTES - 1}` };
+    const piece = await askForRun(backend, "nbm", path, {
+      headers,
+      maxBytes: MAX_BULLETIN_BYTES,
+      timeoutMs: MINUTE_MS,
+    }).catch((error: unknown) => {
+      if (error instanceof FeedError && error.status === PAST_THE_END) return Buffer.alloc(0);
+      throw error;
+    });
+    yield piece;
+    if (piece.length !== PIECE_BYTES) return;
+  }
+  throw new FeedError("unavailable", "the bulletin is too large");
+}
+
+/** Bulletins take turns, so that only one is being read at a time. */
 const turns = new WeakMap<Backend, Promise<unknown>>();
 
 function inTurn<T>(backend: Backend, work: () => Promise<T>): Promise<T> {
@@ -37,9 +57,7 @@ export function nbmFeed<Label extends string>(
 ): SharedFeed<NbmBulletin<Label>> {
   async function loadRun(runAtMs: number, stationsBefore: number): Promise<NbmBulletin<Label>> {
     const path = runPath(backend.settings.NBM_PATH || NBM_PATH, runAtMs, { product });
-    const limits = { maxBytes: MAX_BULLETIN_BYTES, timeoutMs: 2 * MINUTE_MS };
-    const text = (await askForRun(backend, "nbm", path, limits)).toString("latin1");
-    const bulletin = await readNbmBulletin(text, labels);
+    const bulletin = await readNbmBulletin(piecesOf(backend, path), labels);
     if (bulletin.runAtMs !== runAtMs) throw new FeedError("unavailable", "not the run that was asked for");
     if (bulletin.stationCount < LEAST_SHARE_OF_STATIONS * stationsBefore) {
       throw new FeedError("unavailable", "stations are missing from the bulletin");

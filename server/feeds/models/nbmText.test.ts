@@ -21,7 +21,9 @@ const BULLETIN = ` KAAA   NBM  NBH GUIDANCE    1/31/2027  2200 UTC
 `;
 
 async function stepsIn(texts, stationId) {
-  const bulletins = await Promise.all(texts.map((text) => readNbmBulletin(text, GUIDANCE_ROWS)));
+  const bulletins = await Promise.all(
+    texts.map((text) => readNbmBulletin([Buffer.from(text)], GUIDANCE_ROWS)),
+  );
   return toGuidanceSet(packGuidance(bulletins, [stationId], bulletins[0].runAtMs + 3_600_000)).stepsFor(
     stationId,
   );
@@ -52,7 +54,17 @@ test("a row that is left out is missing, and is not taken from another station",
 
 test("a bulletin cut inside a row is refused", async () => {
   const cut = BULLETIN.slice(0, BULLETIN.indexOf("VIS 100") + 6);
-  await expect(readNbmBulletin(cut, GUIDANCE_ROWS)).rejects.toThrow(FeedError);
+  await expect(readNbmBulletin([Buffer.from(cut)], GUIDANCE_ROWS)).rejects.toThrow(FeedError);
+});
+
+test("a bulletin reads the same wherever its pieces are cut", async () => {
+  const whole = Buffer.from(BULLETIN);
+  const stationsIn = async (pieces) =>
+    ["KAAA", "KBBB"].map((await readNbmBulletin(pieces, GUIDANCE_ROWS)).stepsOf);
+  const expected = await stationsIn([whole]);
+  for (let cut = 0; cut <= whole.length; cut++) {
+    expect(await stationsIn([whole.subarray(0, cut), whole.subarray(cut)])).toEqual(expected);
+  }
 });
 
 test("a damaged bulletin is read or refused", async () => {

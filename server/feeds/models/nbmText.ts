@@ -8,7 +8,10 @@ const BLOCK_HEADER =
 const CELL_WIDTH = 3;
 const MISSING = -99;
 const LONGEST_BLOCK_CHARS = 10_000;
-const STATIONS_BETWEEN_YIELDS = 500;
+const LONGEST_ROW_CHARS = 120;
+const BYTES_AT_A_TIME = 100_000;
+
+type Pieces = AsyncIterable<Buffer> | Iterable<Buffer>;
 
 /** One column of a station's block, by row label. NaN is missing. */
 export type NbmStep<Label extends string> = Record<Label, number> & { timeMs: number };
@@ -48,26 +51,42 @@ function readCell(row: string, end: number): number {
   return cell.length === CELL_WIDTH && /^ *-?\d+$/.test(cell) ? Number(cell) : MISSING;
 }
 
-/** Keeps only the rows named, at two bytes a value. Throws unless the text is whole and of one run. */
+/** Each station's block with its header. A block may run on from one piece into the next. */
+async function* blocksIn(pieces: Pieces): AsyncGenerator<{ header: RegExpMatchArray; block: string }> {
+  let unread = "";
+  let last: RegExpExecArray | undefined;
+  for await (const piece of pieces) {
+    for (let start = 0; start < piece.length; start += BYTES_AT_A_TIME) {
+      const text = unread + piece.toString("latin1", start, start + BYTES_AT_A_TIME);
+      last = undefined;
+      for (const header of text.matchAll(BLOCK_HEADER)) {
+        if (last) yield { header: last, block: text.slice(last.index, header.index) };
+        last = header;
+      }
+      unread = text.slice(last?.index ?? 0);
+      if (unread.length > LONGEST_BLOCK_CHARS) throw new FeedError("unavailable", "not a bulletin");
+      await yieldToRequests();
+    }
+  }
+  if (!last || !/\n *$/.test(unread)) throw new FeedError("unavailable", "not a whole bulletin");
+  yield { header: last, block: unread };
+}
+
+/** Keeps only the rows named, at two bytes a value. Throws unless the bulletin is whole. */
 export async function readNbmBulletin<Label extends string>(
-  text: string,
+  pieces: Pieces,
   labels: readonly Label[],
 ): Promise<NbmBulletin<Label>> {
   const stations = new Map<string, { columns: Column[]; cells: Int16Array }>();
   const columnsByTimeRow = new Map<string, Column[]>();
-  const headers = [...text.matchAll(BLOCK_HEADER)];
-  const runOf = ([, , month, day, year, hour]: RegExpMatchArray): number =>
-    Date.UTC(Number(year), Number(month) - 1, Number(day), Number(hour));
-  if (!headers[0] || !/\n\s*$/.test(text.slice(-200)))
-    throw new FeedError("unavailable", "not a whole bulletin");
-  const runAtMs = runOf(headers[0]);
+  let runAtMs: number | undefined;
 
-  for (const [index, header] of headers.entries()) {
-    if (index % STATIONS_BETWEEN_YIELDS === STATIONS_BETWEEN_YIELDS - 1) await yieldToRequests();
-    const end = Math.min(headers[index + 1]?.index ?? Infinity, header.index + LONGEST_BLOCK_CHARS);
-    const block = text.slice(header.index, end);
+  for await (const { header, block } of blocksIn(pieces)) {
+    const [, stationId, month, day, year, hour] = header;
+    const blockRunMs = Date.UTC(Number(year), Number(month) - 1, Number(day), Number(hour));
+    runAtMs ??= blockRunMs;
     const timeRow = rowOf(block, "FHR") ?? rowOf(block, "UTC");
-    if (!timeRow || runOf(header) !== runAtMs) continue;
+    if (!timeRow || timeRow.length > LONGEST_ROW_CHARS || blockRunMs !== runAtMs) continue;
     const columns = columnsByTimeRow.get(timeRow) ?? readColumns(timeRow, runAtMs);
     columnsByTimeRow.set(timeRow, columns);
     const cells = new Int16Array(labels.length * columns.length);
@@ -75,10 +94,10 @@ export async function readNbmBulletin<Label extends string>(
       const row = rowOf(block, label) ?? "";
       columns.forEach((column, at) => (cells[rowIndex * columns.length + at] = readCell(row, column.end)));
     });
-    if (cells.some((cell) => cell !== MISSING)) stations.set(header[1]!, { columns, cells });
+    if (cells.some((cell) => cell !== MISSING)) stations.set(stationId!, { columns, cells });
   }
   if (stations.size === 0) throw new FeedError("unavailable", "no readable station in the bulletin");
-  return indexOfStations(runAtMs, labels, stations);
+  return indexOfStations(runAtMs!, labels, stations);
 }
 
 /** A function of its own, so that what it returns keeps no hold on the bulletin's text. */

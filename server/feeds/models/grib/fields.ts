@@ -23,7 +23,7 @@ export interface GribField {
   runAtMs: number;
   validAtMs: number;
   grid: GribGrid;
-  /** Unpacks the field. NaN is missing. */
+  /** Unpacks the field. NaN is missing. The list is overwritten when any field is next unpacked. */
   values(): Float32Array;
 }
 

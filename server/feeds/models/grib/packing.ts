@@ -66,16 +66,18 @@ function unpackComplex(packing: Buffer, data: Buffer, values: Float32Array, scal
   requireGrib(index === values.length, "groups hold too few values");
 }
 
-function spreadOverBitmap(stored: Float32Array, bitmap: Buffer, pointCount: number): Float32Array {
-  requireGrib(8 * bitmap.length >= pointCount, "bitmap cut short");
-  const values = new Float32Array(pointCount);
-  let used = 0;
-  for (let point = 0; point < pointCount; point++) {
-    values[point] = bitmap[point >>> 3]! & (0x80 >> (point & 7)) ? stored[used++]! : NaN;
+/** In place, from the end: the stored values start out at the front. */
+function spreadOverBitmap(values: Float32Array, storedCount: number, bitmap: Buffer): void {
+  requireGrib(8 * bitmap.length >= values.length, "bitmap cut short");
+  let left = storedCount;
+  for (let point = values.length - 1; point >= 0; point--) {
+    values[point] = bitmap[point >>> 3]! & (0x80 >> (point & 7)) ? values[--left]! : NaN;
   }
-  requireGrib(used === stored.length, "bitmap does not match the data");
-  return values;
+  requireGrib(left === 0, "bitmap does not match the data");
 }
+
+/** A DAFS field takes 8 MB, and dozens are read in a row, so all are unpacked into the same memory. */
+let workspace = new Float32Array(0);
 
 interface PackedField {
   /** Section 5. */
@@ -98,12 +100,10 @@ export function unpackField({ packing, bitmap, data, pointCount }: PackedField):
   const step = 2 ** signedAt(packing, 15, 2) * decimalFactor;
   requireGrib(Number.isFinite(base + step), "bad scale");
 
-  const stored = new Float32Array(storedCount);
-  (template === SIMPLE ? unpackSimple : unpackComplex)(
-    packing,
-    data,
-    stored,
-    (packed) => base + packed * step,
-  );
-  return bitmap ? spreadOverBitmap(stored, bitmap, pointCount) : stored;
+  if (workspace.length < pointCount) workspace = new Float32Array(pointCount);
+  const values = workspace.subarray(0, pointCount);
+  const unpack = template === SIMPLE ? unpackSimple : unpackComplex;
+  unpack(packing, data, values.subarray(0, storedCount), (packed) => base + packed * step);
+  if (bitmap) spreadOverBitmap(values, storedCount, bitmap);
+  return values;
 }
