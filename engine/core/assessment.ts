@@ -189,6 +189,8 @@ export interface Fix extends Judged {
   kind: "time" | "altitude" | "fuel" | "fuel-stop" | "other-airport" | "reverse" | "several";
   text: string;
   trip: Trip;
+  /** The main finding that is left; null for a Go. */
+  reason: string | null;
 }
 
 export interface AltitudeOption extends Judged {

@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS, type IsoTime } from "@/engine/core/time";
 import { ageText } from "@/engine/core/wording";
 
 export const HAZARD_COPY_MS = 30 * MINUTE_MS;
-export const TAF_COPY_MS = 90 * MINUTE_MS;
+export const REPORT_COPY_MS = 90 * MINUTE_MS;
 export const MODEL_RUN_MS = 12 * HOUR_MS;
 const CONFIRMATION_MS = 6 * HOUR_MS;
 /** The screen's clock ticks by the minute, and no two clocks agree exactly. */

@@ -33,7 +33,11 @@ export function assumptionsOf({ question: { trip, aircraft }, legs }: Plan): str
   ]);
 }
 
-export function notCheckedIn({ question: { minimums, aircraft, nowMs }, legs, movements }: Plan): string[] {
+export function notCheckedIn({
+  question: { minimums, aircraft, nowMs, weather },
+  legs,
+  movements,
+}: Plan): string[] {
   const blank = OPTIONAL_LIMITS.filter(
     ([limit]) => minimums[limit] === undefined || minimums[limit] === false,
   );
@@ -53,6 +57,9 @@ export function notCheckedIn({ question: { minimums, aircraft, nowMs }, legs, mo
     movements.some(({ airport }) => airport?.runways.length === 0) &&
       "Runways, where the airport data lists none",
     legs.some(({ rules }) => rules === "IFR") && "Approaches, their minimums and minimum IFR altitudes",
+    movements.some(
+      ({ waypoint: { alternateIdent } }) => alternateIdent && !weather.notams[alternateIdent]?.data,
+    ) && "NOTAMs at the alternate",
     legs.some(({ endMs }) => endMs - nowMs > SHORT_ADVISORIES_REACH_MS) && "SIGMETs and CWAs not yet issued",
   ]);
 }

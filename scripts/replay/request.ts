@@ -68,7 +68,7 @@ export const tripRequest = v.object({
   trip: lenient(trip, { rules: "VFR", cruiseAltFt: null }),
   minimums: lenient(minimumsRecord, { name: "Replay" }),
   aircraft: v.nullish(lenient(v.object(aircraftFields), NO_WEIGHTS), null),
-  imsafe: v.nullish(lenient(v.record(v.picklist(IMSAFE_ITEMS), v.boolean())), null),
+  imsafe: v.nullish(lenient(v.object(v.entriesFromList(IMSAFE_ITEMS, v.optional(v.boolean())))), null),
   notamsConfirmed: v.nullish(v.boolean(), false),
   advisoriesConfirmed: v.nullish(v.boolean(), false),
   observations: v.nullish(v.array(observationRecord), []),

@@ -1,5 +1,5 @@
 import type { Fix, TripQuestion, Verdict } from "@/engine/core/assessment";
-import { verdictOf, type Check } from "@/engine/decision/check";
+import { mainCheck, verdictOf, type Check } from "@/engine/decision/check";
 import { planTrip } from "@/engine/decision/plan/planTrip";
 import type { Plan } from "@/engine/decision/plan/types";
 import { altitudeChange, calmerAltitudes } from "./altitudeChange";
@@ -119,7 +119,8 @@ function* proved(question: TripQuestion, changes: Change[]): Steps<Fix[]> {
   for (const { kind, words, trip } of changes) {
     yield;
     const text = listText(words).replace(/^./, (letter) => letter.toUpperCase());
-    fixes.push({ ...verdictOf(allChecks(planOf(question, trip))), kind, text, trip });
+    const checks = allChecks(planOf(question, trip));
+    fixes.push({ ...verdictOf(checks), kind, text, trip, reason: mainCheck(checks)?.text() ?? null });
   }
   return fixes;
 }

@@ -31,9 +31,8 @@ function latestDepartureMs({ question, sources, legs, departureMs }: Plan, goal:
   return Math.min(horizonMs, coveredUntilMs(question.weather.airmets.data!) - shortestMs);
 }
 
-const neverPasses = ({ item, receipt, status }: Check): boolean =>
-  item === "terrain" ||
-  (item === "altitude" && status !== "unknown" && receipt!().source.startsWith("14 CFR"));
+/** Holds at every time of day, so that the search can end. */
+const neverPasses = ({ item }: Check): boolean => item === "terrain";
 
 interface Search {
   goal: Goal;

@@ -1,6 +1,12 @@
 import type { TripWeather } from "@/engine/core/assessment";
 import type { GuidanceSet } from "@/engine/core/models";
-import { feedProblem, HAZARD_COPY_MS, isFresh, MODEL_RUN_MS, TAF_COPY_MS } from "@/engine/decision/freshness";
+import {
+  feedProblem,
+  HAZARD_COPY_MS,
+  isFresh,
+  MODEL_RUN_MS,
+  REPORT_COPY_MS,
+} from "@/engine/decision/freshness";
 import { indexStations, type StationIndex } from "./stations";
 
 /** The weather as it stands at one moment. A problem is the reason why that feed cannot clear anything. */
@@ -26,9 +32,8 @@ export function sourcesOf(weather: TripWeather, nowMs: number): Sources {
     guidanceFresh: isFresh(weather.guidance.data?.runAt ?? null, nowMs, MODEL_RUN_MS),
     windsFresh: isFresh(weather.winds.data?.runAt ?? null, nowMs, MODEL_RUN_MS),
     problems: {
-      // Each observation has an age of its own.
-      metars: weather.metars.data ? null : feedProblem(weather.metars, nowMs, 0),
-      tafs: feedProblem(weather.tafs, nowMs, TAF_COPY_MS),
+      metars: feedProblem(weather.metars, nowMs, REPORT_COPY_MS),
+      tafs: feedProblem(weather.tafs, nowMs, REPORT_COPY_MS),
       pireps: feedProblem(weather.pireps, nowMs, HAZARD_COPY_MS),
       sigmets: feedProblem(weather.sigmets, nowMs, HAZARD_COPY_MS),
       airmets: feedProblem(weather.airmets, nowMs, HAZARD_COPY_MS),

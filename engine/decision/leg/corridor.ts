@@ -59,6 +59,15 @@ function reportsFor(sources: Sources, station: Station, timeMs: number): boolean
 /** Unknown from the first point that is over 50 NM from any report. */
 export function coverageCheck({ sources }: Plan, leg: PlannedLeg): Check | null {
   const { reaches } = corridorOf(leg.course, sources.stations);
+  const item = leg.rules === "VFR" ? "enroute-ceiling" : "weather";
+  if (sources.problems.metars) {
+    return {
+      item,
+      status: "unknown",
+      text: () => `En-route weather not known: observations ${sources.problems.metars}`,
+      receipt: () => ({ source: "METAR", note: "With the feed down, no station on the way can be heard." }),
+    };
+  }
   let coveredNm = 0;
   for (let at = 0; at < reaches.length && reaches[at]!.toNm > coveredNm; at++) {
     const { station, passing, fromNm, toNm } = reaches[at]!;
@@ -68,7 +77,7 @@ export function coverageCheck({ sources }: Plan, leg: PlannedLeg): Check | null 
     at = -1;
   }
   return {
-    item: leg.rules === "VFR" ? "enroute-ceiling" : "weather",
+    item,
     status: "unknown",
     timeMs: timeAlong(leg, coveredNm),
     limit: REPORT_REACH_NM,

@@ -15,8 +15,8 @@ import { windsAloftChecks } from "./windsAloft";
 const NIGHT_STEP_MS = 45 * MINUTE_MS;
 
 /** A flight can take off and land by day and still cross a night, as in a short northern one. */
-function nightOnTheWay({ question, movements }: Plan, leg: PlannedLeg): Check[] {
-  if (question.minimums.nightAllowed || movements.some(({ night }) => night)) return [];
+function nightOnTheWay({ question }: Plan, leg: PlannedLeg): Check[] {
+  if (question.minimums.nightAllowed || !leg.betweenDayStops) return [];
   const { startMs, endMs, course } = leg;
   const firstMs = leg.sinceTakeoffNm > 0 ? startMs : startMs + NIGHT_STEP_MS;
   for (let timeMs = firstMs; timeMs < Math.min(endMs, startMs + 2 * DAY_MS); timeMs += NIGHT_STEP_MS) {

@@ -122,6 +122,7 @@ function flyLeg(plan: Plan, carried: Carried, index: number, flightHigherFt: num
     higherAirportFt: endsFt > -Infinity ? endsFt : flightHigherFt,
     sinceTakeoffNm: 0,
     untilLandingNm: 0,
+    betweenDayStops: false,
     startMs,
     endMs: carried.timeMs,
     wind,
@@ -159,6 +160,7 @@ function fly(plan: Plan, carried: Carried, fromIndex: number, toIndex: number): 
     rules: legs[legs.length - 1]!.rules,
     takeoff,
   });
+  for (const leg of legs) leg.betweenDayStops = !takeoff.night && !landing.night;
   if (legs.some(({ rules }) => rules === "IFR")) {
     landing.reserveMin = Math.max(landing.reserveMin, legalReserveMin({ rules: "IFR", night: false }));
   }

@@ -40,6 +40,8 @@ export interface PlannedLeg {
   /** Along the route, to its start from the last takeoff and from its end to the next landing. */
   sinceTakeoffNm: number;
   untilLandingNm: number;
+  /** Its flight takes off and lands by day. */
+  betweenDayStops: boolean;
   startMs: number;
   endMs: number;
   wind: Wind | null;

@@ -28,7 +28,8 @@ function doubtAbout({ evidence, observations, sources }: PlaceWeather): Check | 
     };
   }
   const problem = sources.problems.metars;
-  if (!problem || observations.some(({ current }) => current)) return null;
+  if (!problem || observations.some(({ current, report }) => current && report.source !== "METAR"))
+    return null;
   return {
     item: "weather",
     status: "unknown",

@@ -12,9 +12,16 @@ import { oncePerPair } from "@/engine/decision/memo";
 import { withEvidenceRequired } from "./gaps";
 import { worstEvidence } from "./worstEvidence";
 
-const windsOn = oncePerPair((ends: readonly RunwayEnd[], conditions: Conditions) =>
-  runwayWinds(conditions as SurfaceWind, ends),
-);
+/** A strip whose heading is only estimated does not count against a surveyed runway that serves as well. */
+const windsOn = oncePerPair((ends: readonly RunwayEnd[], conditions: Conditions): RunwayWinds => {
+  const onAny = runwayWinds(conditions as SurfaceWind, ends);
+  if (!onAny.favored?.end.headingEstimated) return onAny;
+  const onSurveyed = runwayWinds(
+    conditions as SurfaceWind,
+    ends.filter((end) => !end.headingEstimated),
+  );
+  return onSurveyed.worstCrosswind.peakKt < onAny.worstCrosswind.peakKt ? onSurveyed : onAny;
+});
 
 export function worstCrosswind(
   weather: PlaceWeather,
