@@ -12,6 +12,7 @@ import {
   RunwayTile,
   StationTile,
 } from "./tiles/AirportTiles";
+import { NearbyTile, WindsAloftTile } from "./tiles/AreaTiles";
 import { ForecastTile } from "./tiles/ForecastTile";
 import { TOOLS, type ToolId } from "./tools";
 import { tileFrame, useGrid } from "./useBoard";
@@ -24,6 +25,8 @@ const LIVE_TILES: Partial<Record<ToolId, ComponentType<TileProps>>> = {
   notams: atFocusAirport(NotamsTile),
   "density-altitude": atFocusAirport(DensityAltitudeTile),
   forecast: ForecastTile,
+  winds: WindsAloftTile,
+  nearby: NearbyTile,
   warnings: WarningsTile,
   advisories: AdvisoriesTile,
   pireps: PirepsTile,

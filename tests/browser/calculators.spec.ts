@@ -1,25 +1,5 @@
 import { expect, expectAccessible, seedRecords, test } from "@/tests/support/browser";
-
-const AMES = { id: "KAMW", kind: "airport", icao: "KAMW", name: "Ames", lat: 41.99, lon: -93.62, order: 0 };
-const TRAINER = {
-  id: "trainer",
-  tailNumber: "N0000X",
-  typeCode: "C172",
-  example: false,
-  cruiseTasKt: 110,
-  cruiseBurnGph: 10,
-  usableFuelGal: 40,
-  fuelLbPerGal: 6,
-  icingApproved: false,
-  emptyWeightLb: null,
-  emptyArmIn: null,
-  maxGrossLb: 2400,
-  fuelArmIn: null,
-  stations: [],
-  envelope: [],
-  takeoffFigures: [],
-  landingFigures: [],
-};
+import { AMES, TRAINER } from "@/tests/support/pilotRecords";
 
 const field = (page, caption) => page.getByRole("textbox", { name: new RegExp(`^${caption}(,|$)`) });
 const answer = (page) => page.getByRole("status").first();
