@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { FieldLook } from "@/components/common/FieldPairs";
 import { Field } from "@/components/ui/Field";
@@ -45,39 +45,54 @@ const TABLES: Record<
   },
 };
 
-export function ProfileTable({
-  form,
-  table,
-}: {
+interface ProfileTableProps {
   form: Form<AircraftEntries, unknown>;
   table: Table;
-}): ReactElement {
-  const { caption, row: rowName, note, columns } = TABLES[table];
+}
+
+interface TableRowProps extends ProfileTableProps {
+  row: string;
+  ordinal: number;
+}
+
+/** All that a row draws from, so that a keystroke redraws its own row and not the whole table. */
+function contentsOf({ form, table, row }: TableRowProps): string {
+  const cells = Object.keys(TABLES[table].columns).map((column) => form.field(cellName(table, row, column)));
+  return JSON.stringify([form.typed[table], cells]);
+}
+
+const TableRow = memo(
+  function TableRow({ form, table, row, ordinal }: TableRowProps): ReactElement {
+    const name = `${TABLES[table].row} ${ordinal}`;
+    const remove = (): void => form.change(withRowRemoved(form.typed, table, row));
+    return (
+      <Row role="group" aria-label={name} style={styles.row}>
+        {Object.entries(TABLES[table].columns).map(([column, look], place) => (
+          <View key={column} style={place === 0 ? styles.lead : styles.cell}>
+            <Field
+              {...look}
+              {...form.field(cellName(table, row, column))}
+              caption={place === 0 ? name : look.caption}
+              trailing={
+                place === 0 ? <IconButton name="close" label={`Remove ${name}`} onPress={remove} /> : null
+              }
+            />
+          </View>
+        ))}
+      </Row>
+    );
+  },
+  (before, after) => contentsOf(before) === contentsOf(after),
+);
+
+export function ProfileTable({ form, table }: ProfileTableProps): ReactElement {
+  const { caption, row: rowName, note } = TABLES[table];
   const rows = rowsOf(form.typed, table);
   return (
     <Section caption={caption}>
       <Note text={note} />
       {rows.map((row, index) => (
-        <Row key={row} role="group" aria-label={`${rowName} ${index + 1}`} style={styles.row}>
-          {Object.entries(columns).map(([column, look], place) => (
-            <View key={column} style={place === 0 ? styles.lead : styles.cell}>
-              <Field
-                {...look}
-                {...form.field(cellName(table, row, column))}
-                caption={place === 0 ? `${look.caption} ${index + 1}` : look.caption}
-                trailing={
-                  place === 0 ? (
-                    <IconButton
-                      name="close"
-                      label={`Remove ${rowName} ${index + 1}`}
-                      onPress={() => form.change(withRowRemoved(form.typed, table, row))}
-                    />
-                  ) : null
-                }
-              />
-            </View>
-          ))}
-        </Row>
+        <TableRow key={row} form={form} table={table} row={row} ordinal={index + 1} />
       ))}
       {rows.length < MAX_ROWS ? (
         <TextAction

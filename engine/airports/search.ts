@@ -6,7 +6,7 @@ import { lineAt, seekLine } from "./sortedText";
 export type SearchMatch = Airport | Place;
 export type PlaceSearch = (typed: string, options?: { airportsOnly?: boolean }) => SearchMatch[];
 
-export const MAX_MATCHES = 12;
+const MAX_MATCHES = 10;
 export const SHORTEST_QUERY = 2;
 /** Each word takes one bit of a byte. */
 const MAX_WORDS = 5;

@@ -8,6 +8,11 @@ test("check 6: a load above the maximum gross weight fails in red @pilot-tools",
   await button(page, /^Four-Seat Trainer/).click();
   await field(page, "Tail Number").fill("n123ab");
   await field(page, "Empty Weight").fill("1,500");
+  await button(page, "Add a Station").click();
+  await field(page, "Station 4").fill("Hat Shelf");
+  await button(page, "Save").click();
+  await expect(page.getByRole("group", { name: "Station 4" })).toContainText("Fill this in.");
+  await button(page, "Remove Station 4").click();
   await expectAccessible(page);
   await button(page, "Save").click();
   await button(page, /^N123AB/).click();

@@ -24,11 +24,11 @@ function RouteText({ route: { id, waypoints } }: { route: Saved<Route> }): React
   return <RouteTextField entry={entry} hint={hint} submitTitle="Apply" />;
 }
 
-async function addAirport({ id, waypoints }: Saved<Route>): Promise<void> {
+async function addAirport(id: string): Promise<void> {
   const place = await pickPlace({ title: "Next Airport", airportsOnly: true });
   if (!place?.icao) return;
   const { icao: ident, name, lat, lon } = place;
-  rearrangePoints(id, [...waypoints, { ident, kind: "airport", name, lat, lon }]);
+  rearrangePoints(id, (waypoints) => [...waypoints, { ident, kind: "airport", name, lat, lon }]);
 }
 
 export default function EditRouteScreen(): ReactElement {
@@ -40,7 +40,7 @@ export default function EditRouteScreen(): ReactElement {
           <Section caption="Points">
             <PointList route={route} />
             {route.waypoints.length < MAX_WAYPOINTS ? (
-              <TextAction size="row" title="Add an Airport" onPress={() => addAirport(route)} />
+              <TextAction size="row" title="Add an Airport" onPress={() => addAirport(route.id)} />
             ) : (
               <Note text={TOO_MANY_POINTS} />
             )}

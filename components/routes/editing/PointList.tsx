@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { OrderedRow } from "@/components/common/OrderedRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { Note } from "@/components/ui/Message";
@@ -41,38 +41,72 @@ function legText(from: Waypoint, to: Waypoint): string {
 }
 
 /** Applies a new order of points, unless that would join two visits to one point into one. */
-export function rearrangePoints(id: string, waypoints: Waypoint[]): void {
-  if (keepsEveryPoint(waypoints)) changeRoute(id, (route) => withWaypoints(route, waypoints));
-  else showNotice("That would fly from a point to itself.");
+export function rearrangePoints(id: string, rearrange: (waypoints: Waypoint[]) => Waypoint[]): void {
+  changeRoute(id, (route) => {
+    const waypoints = rearrange(route.waypoints);
+    if (keepsEveryPoint(waypoints)) return withWaypoints(route, waypoints);
+    showNotice("That would fly from a point to itself.");
+    return route;
+  });
 }
 
+interface PointRowProps {
+  routeId: string;
+  index: number;
+  count: number;
+  ident: string;
+  role: string;
+  leg: string | undefined;
+}
+
+/** Takes plain values, so that an edit to a long route redraws only the rows that it changes. */
+const PointRow = memo(function PointRow({
+  routeId,
+  index,
+  count,
+  ident,
+  role,
+  leg,
+}: PointRowProps): ReactElement {
+  return (
+    <OrderedRow
+      name={ident}
+      index={index}
+      count={count}
+      onMove={(toIndex) => rearrangePoints(routeId, (waypoints) => moveItem(waypoints, index, toIndex))}
+    >
+      <ListRow
+        title={ident}
+        readings={[role, leg]}
+        onPress={() => router.push(`/routes/${routeId}/point?index=${index}`)}
+      />
+    </OrderedRow>
+  );
+});
+
 export function PointList({ route: { id, waypoints } }: { route: Saved<Route> }): ReactElement {
-  const offAirport = waypoints.filter(({ kind }, index) => isLanding(waypoints, index) && kind !== "airport");
+  const offAirport = waypoints.find(({ kind }, index) => isLanding(waypoints, index) && kind !== "airport");
   return (
     <>
       {waypoints.map((point, index) => {
         const next = waypoints[index + 1];
         const visit = waypoints.slice(0, index).filter(({ ident }) => ident === point.ident).length;
         return (
-          <OrderedRow
+          <PointRow
             key={`${point.ident} ${visit}`}
-            name={point.ident}
+            routeId={id}
             index={index}
             count={waypoints.length}
-            onMove={(toIndex) => rearrangePoints(id, moveItem(waypoints, index, toIndex))}
-          >
-            <ListRow
-              title={point.ident}
-              readings={[joinReadings(point.name, roleText(waypoints, index)), next && legText(point, next)]}
-              onPress={() => router.push(`/routes/${id}/point?index=${index}`)}
-            />
-          </OrderedRow>
+            ident={point.ident}
+            role={joinReadings(point.name, roleText(waypoints, index))}
+            leg={next && legText(point, next)}
+          />
         );
       })}
-      {offAirport.length > 0 ? (
+      {offAirport ? (
         <Note
           tone="caution"
-          text={`${offAirport[0]!.ident} is not an airport. Start and end the route at one.`}
+          text={`${offAirport.ident} is not an airport. Start and end the route at one.`}
         />
       ) : null}
     </>

@@ -3,7 +3,7 @@ import type { Loads, Route, Trip, Waypoint } from "@/engine/core/trips";
 import { asDeparture, reverseTrip, withLegSettings } from "@/engine/navigation/reverseTrip";
 
 export const DEFAULT_GROUND_MIN = 30;
-export const LOCAL_FLIGHT_MIN = 60;
+const LOCAL_FLIGHT_MIN = 60;
 const SAME_PLACE_NM = 0.01;
 const MOST_STOPS_NAMED = 5;
 

@@ -6,7 +6,7 @@ import { MAX_WAYPOINTS, type Waypoint } from "@/engine/core/trips";
 import { coordinatesWaypoint, isOnEarth } from "./coordinates";
 import { quoted, TOO_MANY_POINTS, type Refusal } from "./routeText";
 
-export const MAX_ROUTES_IN_FILE = 50;
+const MAX_ROUTES_IN_FILE = 50;
 const MAX_NAME_CHARS = 80;
 const HIGHEST_CRUISE_FT = 60_000;
 /** Within this of the bundled airport with its id, a point is that airport. */
