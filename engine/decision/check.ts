@@ -12,6 +12,8 @@ export interface Check {
   limit?: number | null;
   unit?: Finding["unit"];
   remedy?: Remedy;
+  /** Another cruise altitude might lift it. */
+  byHeight?: boolean;
 }
 
 /** Also the order in which findings are listed, highest first. */

@@ -1,6 +1,5 @@
 import { MINUTE_MS } from "@/engine/core/time";
 import { numberText } from "@/engine/core/wording";
-import type { FindingItem } from "@/engine/core/assessment";
 import type { Check } from "@/engine/decision/check";
 import { judgeLeg } from "@/engine/decision/leg/judgeLeg";
 import type { Plan, PlannedLeg } from "@/engine/decision/plan/types";
@@ -10,13 +9,11 @@ import type { Steps } from "./trial";
 
 /** One fail outweighs any number of cautions. */
 const FAIL_WEIGHT = 100;
-const BY_HEIGHT: FindingItem[] = ["altitude", "terrain", "advisory", "tfr", "pirep", "enroute-ceiling"];
 
-/** Counts only what another altitude might change. */
 const troubleOf = (checks: Check[]): number =>
   checks.reduce(
-    (sum, { item, status }) =>
-      sum + (!BY_HEIGHT.includes(item) ? 0 : status === "fail" ? FAIL_WEIGHT : status === "caution" ? 1 : 0),
+    (sum, { byHeight, status }) =>
+      sum + (!byHeight ? 0 : status === "fail" ? FAIL_WEIGHT : status === "caution" ? 1 : 0),
     0,
   );
 

@@ -4,10 +4,11 @@ import { planTrip } from "@/engine/decision/plan/planTrip";
 import type { Plan } from "@/engine/decision/plan/types";
 import { altitudeChange, calmerAltitudes } from "./altitudeChange";
 import { levelsFor } from "./altitudes";
-import { followedBy, listText, type Change } from "./change";
-import { fuelChange } from "./fuelChange";
+import { listText, type Change } from "./change";
+import { combinedChange } from "./combinedChange";
+import { fuelChange, fuelled } from "./fuelChange";
 import { reroutes } from "./reroutes";
-import { FINEST_STEP_MIN, nearestDepartureMs, timeChange } from "./timeChange";
+import { FINEST_STEP_MIN, FLYABLE_STEP_MIN, nearestDepartureMs, timeChange } from "./timeChange";
 import {
   allChecks,
   awaitsPilot,
@@ -20,20 +21,14 @@ import {
 } from "./trial";
 
 const RANK: Record<Verdict, number> = { "no-go": 0, caution: 1, go: 2 };
-const COMBINED_STEP_MIN = 20;
-const FLYABLE_STEP_MIN = 60;
 
 /** The changes other than time, worked out once for both goals. */
 interface Options {
   plan: Plan;
-  calmer: Change | null;
   /** Each list is one kind of change, the smallest first. */
   singles: Change[][];
   routes: Change[];
 }
-
-const fuelled = (question: TripQuestion, change: Change | null): Change | null =>
-  followedBy(change, fuelChange(question, change?.trip ?? question.trip));
 
 function* gatherOptions(plan: Plan): Steps<Options> {
   const { question, legs } = plan;
@@ -51,7 +46,7 @@ function* gatherOptions(plan: Plan): Steps<Options> {
   const singles = [fuel, [calmer, ...levels], ...byRoute].map((each) =>
     each.filter((change): change is Change => change !== null),
   );
-  return { plan, calmer, singles, routes };
+  return { plan, singles, routes };
 }
 
 function* singleChanges({ plan, singles }: Options, goal: Goal): Steps<Change[]> {
@@ -75,43 +70,6 @@ function* singleChanges({ plan, singles }: Options, goal: Goal): Steps<Change[]>
   const byTime = timesMs.map((timeMs) => timeChange(plan, plan.question.trip, timeMs));
   const keepsRoute = ({ kind }: Change): boolean => kind === "fuel" || kind === "altitude";
   return [...found.filter(keepsRoute), ...byTime, ...found.filter((change) => !keepsRoute(change))];
-}
-
-/** `base` with the fuel that it needs, at the planned time or else the nearest that reaches the goal. */
-function* completed({ plan }: Options, base: Change | null, goal: Goal): Steps<Change | null> {
-  const { question } = plan;
-  const now = fuelled(question, base);
-  if (!now) return null;
-  yield;
-  if (!createTrial(question, goal)(now.trip)) return now;
-
-  const from = planOf(question, base?.trip ?? question.trip);
-  const tripAt =
-    now === base ? undefined : (trip: Change["trip"]) => fuelChange(question, trip)?.trip ?? trip;
-  const stepMin = goal === "clear" ? COMBINED_STEP_MIN : FLYABLE_STEP_MIN;
-  const laterMs = yield* nearestDepartureMs(from, { goal, stepMin, direction: 1, tripAt });
-  const withinMs = laterMs === null ? undefined : laterMs - plan.departureMs;
-  const timeMs =
-    (yield* nearestDepartureMs(from, { goal, stepMin, direction: -1, tripAt, withinMs })) ?? laterMs;
-  if (timeMs === null) return null;
-  const retimed = followedBy(base, timeChange(plan, from.question.trip, timeMs));
-  return tripAt ? fuelled(question, retimed) : retimed;
-}
-
-/** Fewest changes first: fuel and time, then altitude too, and only then another route. */
-function* combinedChange(options: Options, goal: Goal): Steps<Change | null> {
-  const { plan, calmer, routes } = options;
-  const onRoute =
-    (yield* completed(options, null, goal)) ?? (calmer && (yield* completed(options, calmer, goal)));
-  if (onRoute) return onRoute;
-  for (const route of routes) {
-    const lifted = calmer && (yield* calmerAltitudes(planOf(plan.question, route.trip)));
-    const change =
-      (yield* completed(options, route, goal)) ??
-      (lifted && (yield* completed(options, followedBy(route, lifted), goal)));
-    if (change) return change;
-  }
-  return null;
 }
 
 function* proved(question: TripQuestion, changes: Change[]): Steps<Fix[]> {
@@ -143,14 +101,15 @@ export function* findFixes(question: TripQuestion): Steps<Fix[]> {
   const fixes = yield* proved(question, yield* singleChanges(options, "clear"));
   const best = checks.some(awaitsPilot) ? "caution" : "go";
   if (!fixes.some(({ verdict }) => verdict === best)) {
-    const combined = yield* combinedChange(options, "clear");
+    const combined = yield* combinedChange(plan, options.routes, "clear");
     fixes.push(...(yield* proved(question, combined ? [combined] : [])));
   }
   if (checks.some((check) => blocks(check, "flyable"))) {
     const lesser = (yield* singleChanges(options, "flyable")).filter(
       ({ kind }) => !fixes.some((fix) => fix.kind === kind),
     );
-    const combined = fixes.length + lesser.length === 0 ? yield* combinedChange(options, "flyable") : null;
+    const combined =
+      fixes.length + lesser.length === 0 ? yield* combinedChange(plan, options.routes, "flyable") : null;
     fixes.push(...(yield* proved(question, combined ? [combined] : lesser)));
   }
   const before = RANK[verdictOf(checks).verdict];

@@ -4,7 +4,7 @@ import { fuelNeededGal } from "@/engine/decision/aircraft/fuel";
 import { judgeMovement } from "@/engine/decision/judgeStep";
 import { againstMinimum, NEAR_SHARE, shortText } from "@/engine/decision/limits";
 import type { Plan, PlannedMovement } from "@/engine/decision/plan/types";
-import { withWaypoint, type Change } from "./change";
+import { followedBy, withWaypoint, type Change } from "./change";
 import { planOf } from "./trial";
 
 /** The whole gallons that would take a landing clear of its reserve and the 10% above it. */
@@ -80,3 +80,7 @@ export function fuelChange(question: TripQuestion, trip: Trip, late = false): Ch
   const words = fuelWords(trip, plan.question.trip);
   return words.length > 0 ? { kind: "fuel", words, trip: plan.question.trip } : null;
 }
+
+/** A change, or the planned trip, with the fuel that it needs. */
+export const fuelled = (question: TripQuestion, change: Change | null): Change | null =>
+  followedBy(change, fuelChange(question, change?.trip ?? question.trip));

@@ -9,6 +9,8 @@ import { createTrial, type Goal, type Steps } from "./trial";
 import { WINDOW_HOURS } from "./windows";
 
 export const FINEST_STEP_MIN = 5;
+/** The search for anything but a No-Go covers two days, so it takes long steps and then looks between them. */
+export const FLYABLE_STEP_MIN = 60;
 const FINEST_STEP_MS = FINEST_STEP_MIN * MINUTE_MS;
 
 export function timeChange({ departureMs }: Plan, trip: Trip, timeMs: number): Change {

@@ -36,10 +36,13 @@ export const awaitsPilot = ({ status, remedy }: Check): boolean =>
   status === "unknown" && PILOTS_PART.includes(remedy);
 
 /** "clear" is a Go once the pilot has done their part; "flyable" is anything but a No-Go. */
-export type Goal = "clear" | "flyable";
+export type Goal = "clear" | "clear-at-some-height" | "flyable";
 
 export function blocks(check: Check, goal: Goal): boolean {
-  return goal === "flyable" ? check.status === "fail" : check.status !== "pass" && !awaitsPilot(check);
+  if (goal === "flyable") return check.status === "fail";
+  return (
+    check.status !== "pass" && !awaitsPilot(check) && !(check.byHeight && goal === "clear-at-some-height")
+  );
 }
 
 /** Finds one thing against each trip tried. What stopped the last trip usually stops the next, so it goes first. */

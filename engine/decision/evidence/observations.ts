@@ -24,6 +24,9 @@ export const hasFreshMetar = ({ observedMs }: Site, nowMs: number): boolean =>
 export const isClose = (lender: Neighbour | null): boolean =>
   !lender || (lender.distanceNm <= CLOSE.distanceNm && isWithinHeight(lender, CLOSE.heightFt));
 
+/** At the standard lapse rate of 2 °C in 1,000 ft. */
+export const tempHigherUpC = (tempC: number, higherFt: number): number => tempC - (2 * higherFt) / 1000;
+
 const reportOf = oncePer(({ stationId, raw, observedAt, unreadGroups }: Metar): Report => ({
   source: "METAR",
   stationId,

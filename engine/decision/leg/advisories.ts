@@ -91,6 +91,7 @@ function encounterCheck(
   return {
     item: "advisory",
     status: crossed ? rule[0] : "caution",
+    byHeight: !convective,
     timeMs,
     text: () => `${advisory.title}${convective ? "" : heightsText(advisory)} ${where} at ${zuluText(timeMs)}`,
     receipt: () => ({

@@ -31,6 +31,7 @@ export function altitudeCheck(plan: Plan, leg: PlannedLeg): Check {
   ): Check => ({
     item: "altitude",
     status,
+    byHeight: true,
     value: cruiseAltFt,
     limit,
     unit: "ft",

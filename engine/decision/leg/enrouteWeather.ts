@@ -2,6 +2,7 @@ import type { Receipt } from "@/engine/core/assessment";
 import { numberText } from "@/engine/core/wording";
 import { SEVERITY, type Check } from "@/engine/decision/check";
 import { ceilingHereFt, weighed, type Evidence } from "@/engine/decision/evidence/evidence";
+import { tempHigherUpC } from "@/engine/decision/evidence/observations";
 import { phenomenonIn } from "@/engine/decision/evidence/phenomena";
 import { evidenceInPassing } from "@/engine/decision/evidence/placeWeather";
 import { evidenceReceipt, evidenceText } from "@/engine/decision/evidence/receipts";
@@ -14,7 +15,7 @@ import {
   visibilityWords,
   type SkyLimits,
 } from "@/engine/decision/evidence/skyLimits";
-import { siteOf } from "@/engine/decision/evidence/stations";
+import { neighboursOf, siteOf, type Station } from "@/engine/decision/evidence/stations";
 import type { Standing } from "@/engine/decision/limits";
 import { timeAlong } from "@/engine/decision/plan/legTime";
 import type { Plan, PlannedLeg } from "@/engine/decision/plan/types";
@@ -22,7 +23,6 @@ import { isNight } from "@/engine/navigation/sun";
 import { CORRIDOR_NM, corridorOf, coverageCheck, ON_COURSE_NM, type Passed } from "./corridor";
 
 const BELOW_CLOUD_FT = 500;
-const LAPSE_C_PER_FT = 2 / 1000;
 
 /** One piece of evidence at one station, when the flight passes it. */
 interface Sighting extends Passed {
@@ -63,14 +63,19 @@ function checkOf(
 const cloudBaseFt = ({ station, evidence }: Sighting): number =>
   (ceilingHereFt(evidence) ?? Infinity) + (station.elevationFt ?? 0);
 
-/** From the model, or else from the station's own temperature at the standard lapse rate. */
-function tempAloftC({ question }: Plan, leg: PlannedLeg, { station, timeMs }: Sighting): number | null {
+/** From the model, or else from the nearest surface temperature. */
+function tempAloftC(
+  { question, sources }: Plan,
+  leg: PlannedLeg,
+  { station, timeMs }: Sighting,
+): number | null {
   const modelled = question.weather.winds.data?.at(station, leg.cruiseAltFt, timeMs);
-  const surfaceC = station.metar?.tempC ?? null;
   if (modelled) return modelled.tempC;
-  return surfaceC === null
-    ? null
-    : surfaceC - (leg.cruiseAltFt - (station.elevationFt ?? 0)) * LAPSE_C_PER_FT;
+  const hasTemp = ({ metar }: Station): boolean => typeof metar?.tempC === "number";
+  const surface = hasTemp(station)
+    ? station
+    : neighboursOf(sources.stations, station).find((each) => hasTemp(each.station))?.station;
+  return surface ? tempHigherUpC(surface.metar!.tempC!, leg.cruiseAltFt - (surface.elevationFt ?? 0)) : null;
 }
 
 /** The worst of each topic over the stations that a leg passes. */
@@ -160,7 +165,7 @@ function lowSkyCheck(
     () =>
       `your ${numberText(leg.cruiseAltFt)} ft is ${value > leg.cruiseAltFt ? "less than 500 ft below it" : "in or above it"}`,
   );
-  return Object.assign(check, { value, limit: leg.cruiseAltFt + BELOW_CLOUD_FT, unit: "ft" });
+  return Object.assign(check, { value, limit: leg.cruiseAltFt + BELOW_CLOUD_FT, unit: "ft", byHeight: true });
 }
 
 function freezingCloudCheck(plan: Plan, leg: PlannedLeg, cloud: Worst): Check {
@@ -169,12 +174,13 @@ function freezingCloudCheck(plan: Plan, leg: PlannedLeg, cloud: Worst): Check {
     const air = tempC === null ? "the temperature is not known" : `it is about ${numberText(tempC)} °C`;
     return `${air} at your ${numberText(leg.cruiseAltFt)} ft, so there may be ice`;
   };
-  return checkOf(
+  const check = checkOf(
     "altitude",
     cloud,
     () => `Cloud from ${numberText(cloudBaseFt(cloud.sighting))} ft MSL`,
     ending,
   );
+  return Object.assign(check, { byHeight: true });
 }
 
 export function enrouteChecks(plan: Plan, leg: PlannedLeg): Check[] {

@@ -41,6 +41,7 @@ export function pirepChecks({ question, sources }: Plan, leg: PlannedLeg): Check
     checks.push({
       item: "pirep",
       status: "caution",
+      byHeight: true,
       timeMs,
       text: () =>
         `${pirepWords(pirep)}, ${numberText(passing.distanceNm)} NM off the course at ${zuluText(observedMs)}`,

@@ -39,6 +39,7 @@ export function terrainChecks(plan: Plan, leg: PlannedLeg): Check[] {
     {
       item: "terrain",
       status,
+      byHeight: true,
       value: leg.cruiseAltFt,
       limit: elevationFt,
       unit: "ft",

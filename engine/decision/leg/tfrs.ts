@@ -67,6 +67,7 @@ function crossingCheck(tfr: Tfr, stretch: Stretch, leg: PlannedLeg, plan: Plan):
   return {
     item: "tfr",
     status: doubt ? "caution" : "fail",
+    byHeight: heights !== null,
     timeMs,
     text: () =>
       `TFR ${leg.local ? "over the field" : "on the course"} at ${zuluText(timeMs)}${doubt ? `, and ${doubt}` : ""}: ${tfr.title}`,

@@ -4,7 +4,7 @@ import { numberText } from "@/engine/core/wording";
 import type { Check } from "@/engine/decision/check";
 import type { Evidence } from "@/engine/decision/evidence/evidence";
 import { guidanceAround } from "@/engine/decision/evidence/forecasts";
-import { isClose, OBSERVED_AHEAD_MS } from "@/engine/decision/evidence/observations";
+import { isClose, OBSERVED_AHEAD_MS, tempHigherUpC } from "@/engine/decision/evidence/observations";
 import type { PlaceWeather } from "@/engine/decision/evidence/placeWeather";
 import { evidenceReceipt, evidenceText } from "@/engine/decision/evidence/receipts";
 import { againstMaximum, shortText, textBeside } from "@/engine/decision/limits";
@@ -31,12 +31,13 @@ function temperaturesAt(weather: PlaceWeather, typedC: number | undefined): Temp
     found.push({ tempC: typedC, atBest: "pass", words: () => " at your temperature", receipt });
   }
   for (const observation of weather.aheadMs <= OBSERVED_AHEAD_MS ? weather.observations : []) {
-    const tempC = metarOf(observation)?.tempC ?? null;
-    if (tempC === null) continue;
+    const reportedC = metarOf(observation)?.tempC ?? null;
+    if (reportedC === null) continue;
     found.push({
-      tempC,
+      tempC: tempHigherUpC(reportedC, -(observation.lender?.heightFt ?? 0)),
       atBest: !observation.current ? "unknown" : isClose(observation.lender) ? "pass" : "caution",
-      words: () => evidenceText(observation),
+      words: () =>
+        observation.lender ? ` from the temperature${evidenceText(observation)}` : evidenceText(observation),
       receipt: (note) => evidenceReceipt(observation, note),
     });
   }

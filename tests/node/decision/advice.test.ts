@@ -67,6 +67,17 @@ describe("the smallest change that reaches Go", () => {
     ],
   ])("%s", (_, given, text) => expect(goes(given)).toContain(text));
 
+  test("a later time at the altitude that the weather then calls for", () => {
+    const reports = [
+      ...fair("KAMW"),
+      metar("KALO"),
+      taf("KALO", "19006KT P6SM OVC008 FM061930 19006KT P6SM OVC040"),
+    ];
+    expect(goes({ reports, trip: { cruiseAltFt: 5500 } })).toEqual([
+      "Cruise at 3,500 ft and leave at 20:00Z (2 h later)",
+    ]);
+  });
+
   test("the stops in reverse", () => {
     const reports = [
       ...fair("KAMW", "KIOW"),

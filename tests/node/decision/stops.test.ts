@@ -346,6 +346,15 @@ describe("density altitude", () => {
       limited({ leaveInMin: 0, ...observed(undefined, { temps: "40/10 A2992" }) }),
       "fail density-altitude",
     ],
+    [
+      "takes a borrowed temperature to the field's height",
+      limited({
+        leaveInMin: 0,
+        stations: near(20, -4000),
+        reports: [metar("KXXA", undefined, { temps: "34/10 A2992" })],
+      }),
+      `${BORROWED}, caution density-altitude`,
+    ],
     ["is unknown later", limited(), "unknown density-altitude"],
     ["takes the pilot's temperature", limited({ route: [{ ident: "KALO", tempC: 10 }] }), ""],
     [
