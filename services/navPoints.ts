@@ -6,7 +6,7 @@ import { navPoint } from "@/schemas/replies/aviation";
 import { connection, isSample, sourceName } from "./backend/connection";
 import { fetchFeed } from "./backend/request";
 import { getNavPoints } from "./backend/weather";
-import { readCached, writeCached } from "./storage/weatherCache";
+import { readCached, writeCached } from "./storage/feedCopies";
 
 /** One chart cycle. An older copy is used only when the backend cannot answer. */
 const FRESH_MS = 28 * DAY_MS;

@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { keepLastGood, type Feed } from "@/engine/core/feed";
 import { apiUrl, connection, sourceName } from "@/services/backend/connection";
 import { checkFeed, fetchFeed, type FeedQuery } from "@/services/backend/request";
-import { readCached, writeCached } from "@/services/storage/weatherCache";
+import { readCached, writeCached } from "@/services/storage/feedCopies";
 
 const MAX_HELD_FEEDS = 80;
 const RETRY_MS = 10_000;

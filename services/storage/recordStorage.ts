@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { RecordStamp } from "@/engine/core/records";
-import { clearWeatherCache } from "./weatherCache";
+import { clearWeatherCache } from "./feedCopies";
 
 // One key for each record: a save is all or nothing, and touches no other record.
 const RECORD_PREFIX = "r:";

@@ -11,6 +11,9 @@ jest.mock("@react-native-async-storage/async-storage", () => {
   return globalThis.deviceStorage;
 });
 
+// Keeps Expo from replacing the fetch that the tests install.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+
 require("./nativeMocks/files");
 require("./nativeMocks/location");
 require("./nativeMocks/notifications");
