@@ -30,10 +30,12 @@ export function useAlertAreas(): {
   const { sample } = useWeatherSource();
   const areas = useRecords(alertAreas).filter((area) => area.sample === sample);
   useEffect(() => void settleAlertAreas(), []);
-  return {
-    ...useStore(pushState),
-    areas: areas.map((area) => ({ ...area, registered: isRegistered(area) })),
-  };
+  const { permission, problem } = useStore(pushState);
+  const states = areas.map((area) => ({
+    ...area,
+    registered: isRegistered(area) && permission !== "undecided",
+  }));
+  return { areas: states, permission, problem };
 }
 
 export function changeAlerts(id: string, fields: Partial<Pick<AlertArea, "wanted" | "radiusMi">>): void {

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { Page } from "@/components/common/Page";
 import { PlaceRow } from "@/components/common/PlaceRow";
 import { positionAt, type MapWindow } from "@/components/map/camera";
@@ -19,7 +19,8 @@ const OPENING_RADIUS_NM = 80;
 export default function RadarScreen(): ReactElement {
   const place = useFocusPlace();
   const [view, setView] = useState<MapWindow | null>(null);
-  const { items, gaps } = useRadarItems();
+  // Deferred, so that a switch answers before the map is drawn again.
+  const { items, gaps } = useDeferredValue(useRadarItems());
   const { motions, gaps: motionGaps } = useStormMotions(view && positionAt(view));
 
   const fit = useMemo(

@@ -8,6 +8,7 @@ import { TAP_TRAVEL_PT, type GestureSurfaceProps } from "./surface";
 
 export function GestureSurface({
   view,
+  drawn,
   interactive,
   onRest,
   onTap,
@@ -71,7 +72,7 @@ export function GestureSurface({
           style={StyleSheet.absoluteFill}
         >
           <Animated.View style={[styles.picture, followFingers]}>
-            <View style={[styles.picture, { transform: shiftBetween(view, origin) }]}>{children}</View>
+            <View style={[styles.picture, { transform: shiftBetween(drawn, origin) }]}>{children}</View>
           </Animated.View>
         </View>
       </GestureDetector>

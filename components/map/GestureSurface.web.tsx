@@ -30,6 +30,7 @@ type Spot = [rightPt: number, downPt: number];
 
 export function GestureSurface({
   view,
+  drawn,
   interactive,
   onRest,
   onTap,
@@ -44,7 +45,7 @@ export function GestureSurface({
 
   function show(camera: Camera): void {
     live.current = camera;
-    const [{ translateX }, { translateY }, { scale }] = shiftBetween(view, camera);
+    const [{ translateX }, { translateY }, { scale }] = shiftBetween(drawn, camera);
     picture.current!.style.transform = `translate(${translateX}px, ${translateY}px) scale(${scale})`;
   }
 
@@ -55,6 +56,8 @@ export function GestureSurface({
 
   const followView = useEffectEvent(() => show(pointers.current.size > 0 ? live.current : view));
   useLayoutEffect(() => followView(), [view]);
+  const realign = useEffectEvent(() => show(live.current));
+  useLayoutEffect(() => realign(), [drawn]);
 
   const zoomByWheel = useEffectEvent((event: WheelEvent) => {
     event.preventDefault();

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from "react";
+import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/Icon";
 import { useMapAirports } from "@/hooks/useMapAirports";
@@ -34,23 +34,26 @@ export function MapDrawing({
   const { x, y, worldPt } = moved?.fitName === fitName ? moved.camera : fitted;
   const overdrawPt = interactive ? OVERDRAW_PT : 0;
   const view = useMemo(() => ({ x, y, worldPt, width, height }), [x, y, worldPt, width, height]);
+  // A zoom shows at once by scaling the old picture, and the new one is drawn behind it.
+  const drawn = useDeferredValue(view);
   const window = useMemo(
-    () => ({ ...view, width: view.width + 2 * overdrawPt, height: view.height + 2 * overdrawPt }),
-    [view, overdrawPt],
+    () => ({ ...drawn, width: drawn.width + 2 * overdrawPt, height: drawn.height + 2 * overdrawPt }),
+    [drawn, overdrawPt],
   );
   const airports = useMapAirports(
-    positionAt(view),
-    worldPt >= AIRPORTS_FROM_WORLD_PT ? windowRadiusNm(window) : null,
+    positionAt(drawn),
+    drawn.worldPt >= AIRPORTS_FROM_WORLD_PT ? windowRadiusNm(window) : null,
   );
   const moveTo = (camera: Camera): void => setMoved({ camera, fitName });
 
-  const reportView = useEffectEvent(() => onViewChange?.(view));
-  useEffect(() => reportView(), [view]);
+  const reportView = useEffectEvent(() => onViewChange?.(drawn));
+  useEffect(() => reportView(), [drawn]);
 
   return (
     <>
       <GestureSurface
         view={view}
+        drawn={drawn}
         interactive={interactive}
         onRest={moveTo}
         onTap={(rightPt, downPt) => areaAt(view, areas, rightPt, downPt)?.onPress?.()}

@@ -45,8 +45,8 @@ function MapLabel({ label, color, size }: { label: Label; color: string; size: n
 function AreaShape({ area, window }: { area: MapArea; window: MapWindow }): ReactElement | null {
   const palette = usePalette();
   const color = palette[area.tone];
-  // At night a tint would read as radar echo.
-  const fillOpacity = usePaletteName() === "night" ? 0 : 0.08;
+  // At night, or over a large area, a tint would read as radar echo.
+  const fillOpacity = usePaletteName() === "night" || area.dashed ? 0 : 0.08;
   const outline = { d: ringPath(window, area.polygon), strokeLinejoin: "round" } as const;
   if (!outline.d) return null;
   return (

@@ -1,11 +1,22 @@
 import { lazy, Suspense, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Note } from "@/components/ui/Message";
+import { Message, Note } from "@/components/ui/Message";
 import { RULE_WIDTH } from "@/theme/sizes";
 import { usePalette } from "@/theme/usePalette";
+import type { Size } from "./camera";
 import type { MapContent } from "./shapes";
 
-const MapDrawing = lazy(async () => ({ default: (await import("./MapDrawing")).MapDrawing }));
+function MapMissing(_content: MapContent & Size): ReactElement {
+  return <Message tone="caution" text="The map could not be loaded. Reconnect, then open the app again." />;
+}
+
+// On the web this is a download, and its failure must not take the rest of the page with it.
+const MapDrawing = lazy(async () => ({
+  default: await import("./MapDrawing").then(
+    (loaded) => loaded.MapDrawing,
+    () => MapMissing,
+  ),
+}));
 
 interface MapViewProps extends MapContent {
   /** What the map shows, in words. It is printed under the map, and is what a screen reader gets. */

@@ -6,8 +6,9 @@ import type { Camera, MapWindow } from "./camera";
  * gesture lasts, and asks for a new one only when it rests.
  */
 export interface GestureSurfaceProps {
-  /** What the children were drawn for. */
   view: MapWindow;
+  /** What the children were drawn for, which trails `view` while a new picture is being made. */
+  drawn: Camera;
   interactive: boolean;
   onRest(camera: Camera): void;
   /** In points from the middle. */
