@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { Platform } from "react-native";
 import { currentSnapshot, glanceSubjects } from "./glance/currentSnapshot";
 import { showSnapshot } from "./glance/surfaces";
 import { useAirport } from "./useAirports";
@@ -15,7 +16,7 @@ export function useGlanceUpdates(): void {
   const { reportWind } = useUnits();
 
   useEffect(() => {
-    if (airport === undefined) return;
+    if (airport === undefined || Platform.isTV) return;
     glanceSubjects.change({ airport: airport && { ident: airport.ident, stationId: airport.stationId } });
     void showSnapshot(currentSnapshot(metar));
   }, [airport, metar, sample, nightMode, reportWind]);

@@ -21,6 +21,7 @@ const permissions = (): string[] =>
   found(MANIFEST, /<uses-permission(?![^>]*tools:node="remove")[^>]*name="android\.permission\.(\w+)"/g);
 
 function generate({ tv }: { tv: boolean }): void {
+  rmSync(folder, { recursive: true, force: true });
   copyProject(folder);
   symlinkSync(path.join(ROOT, "node_modules"), path.join(folder, "node_modules"));
   if (tv) adaptForTv(folder);

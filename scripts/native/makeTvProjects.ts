@@ -1,8 +1,11 @@
 import { execFileSync } from "node:child_process";
+import { existsSync } from "node:fs";
 import path from "node:path";
 import { adaptForTv, copyProject, PREBUILD, ROOT, runExpo } from "./projectCopy";
 
-const folder = path.join(ROOT, "dist/tv");
+// Outside the checkout, where Metro and Jest would find a second React Native.
+const folder = path.resolve(process.argv[2] ?? path.join(ROOT, "../ga-weather-tv"));
+if (existsSync(folder)) throw new Error(`${folder} exists already. Remove it, or name another folder.`);
 
 copyProject(folder);
 adaptForTv(folder);

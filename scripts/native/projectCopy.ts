@@ -1,5 +1,5 @@
 import { execFileSync } from "node:child_process";
-import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { cpSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 
@@ -13,7 +13,6 @@ const { ABSENT_ON_TV } = createRequire(__filename)("../../plugins/tv/absentModul
 };
 
 export function copyProject(folder: string): void {
-  rmSync(folder, { recursive: true, force: true });
   for (const name of readdirSync(ROOT).filter((entry) => !NOT_COPIED.test(entry)))
     cpSync(path.join(ROOT, name), path.join(folder, name), { recursive: true });
 }

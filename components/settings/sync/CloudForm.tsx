@@ -21,7 +21,7 @@ export function CloudForm({ sync }: { sync: Sync }): ReactElement {
   return (
     <>
       {cloud === "off" ? (
-        <Type>Sync is off. It keeps your devices alike through your own cloud, and never through ours.</Type>
+        <Type>Sync is off. Connect your own cloud to have the same records on all of your devices.</Type>
       ) : null}
       {HAS_ICLOUD ? (
         <Section>
