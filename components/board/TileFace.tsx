@@ -56,7 +56,7 @@ export function TileFace({ tile, ...face }: Face & { tile: TileProps }): ReactEl
   const large = size === "2x2";
   const narrow = size === "1x1";
   const caption = narrow ? tool.title : joinReadings(tool.title, subject);
-  const footing = status && joinReadings(narrow && subject, status.text);
+  const footing = status && joinReadings(status.text, narrow && subject);
   const said = [tool.title, subject, value, ...lines, status?.text].filter(Boolean).join(", ");
   return (
     <Press

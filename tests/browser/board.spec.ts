@@ -19,7 +19,7 @@ test.describe("board", { tag: "@pilot-tools" }, () => {
     await tile(page, "Station").click();
     await page.getByRole("textbox").fill("kamw");
     await press(page, /KAMW/);
-    await expect(tile(page, "Station")).toContainText(/VFR.*KAMW • \d+ min ago/s);
+    await expect(tile(page, "Station")).toContainText(/VFR.*\d+ min ago • KAMW/s);
     await expect(tile(page, "Forecast")).toContainText(/\d+°/);
     await expect(page.getByText("Add an airport or place")).toHaveCount(0);
     await expectAccessible(page);

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from "react";
 import { TileFace, type TileProps } from "@/components/board/TileFace";
 import { MINUTE_MS } from "@/engine/core/time";
-import { countText, zuluText } from "@/engine/core/wording";
+import { countText } from "@/engine/core/wording";
 import { logTotals } from "@/engine/records/logbook/totals";
 import { elapsedMs, useDeviceClock, useFlightTimer } from "@/hooks/useFlightTimer";
 import { localDate, useLogEntries } from "@/hooks/useLogbook";
@@ -12,9 +12,7 @@ export function DashboardTile(tile: TileProps): ReactElement {
   const nowMs = useDeviceClock(MINUTE_MS / 4);
   if (!timer?.startedAt) return <TileFace tile={tile} />;
   const hoursAndMinutes = stopwatchText(elapsedMs(timer, nowMs)).slice(0, -3);
-  const line = timer.stoppedAt
-    ? "Stopped, and ready to log"
-    : `Running since ${zuluText(Date.parse(timer.startedAt))}`;
+  const line = timer.stoppedAt ? "Stopped, and ready to log" : "Timer running";
   return <TileFace tile={tile} value={hoursAndMinutes} lines={[line]} />;
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { TileFace, type TileProps } from "@/components/board/TileFace";
+import { PIREP_INTENSITIES } from "@/engine/core/reports";
 import { NEARBY_ADVISORY_NM } from "@/engine/weather/nearby";
 import { useFocusPlace } from "@/hooks/useFocusPlace";
 import { PIREP_RADIUS_NM, useNearbyAdvisories, useNearbyPireps } from "@/hooks/useHazards";
@@ -20,6 +21,9 @@ export function AdvisoriesTile(tile: TileProps): ReactElement {
 
 export function PirepsTile(tile: TileProps): ReactElement {
   const face = feedFace(useNearbyPireps(useFocusPlace()), useNow(), (pireps) => {
+    const strongestFirst = PIREP_INTENSITIES.filter((intensity) => intensity !== "NEG")
+      .reverse()
+      .flatMap((intensity) => pireps.filter((pirep) => pirep.intensity === intensity));
     const urgentCount = pireps.filter(({ urgent }) => urgent).length;
     return {
       value: String(pireps.length),
@@ -27,7 +31,7 @@ export function PirepsTile(tile: TileProps): ReactElement {
       lines: [
         `Within ${PIREP_RADIUS_NM} NM`,
         urgentCount > 0 && `${urgentCount} urgent`,
-        ...pireps.slice(0, 4).map(pirepTitle),
+        ...new Set(strongestFirst.map(pirepTitle)),
       ],
     };
   });

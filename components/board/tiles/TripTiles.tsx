@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { TileFace, type Face, type TileProps } from "@/components/board/TileFace";
 import { ADD_A_PLACE } from "@/components/board/useOpenTool";
 import type { Waypoint } from "@/engine/core/trips";
-import { countText, DASH, numberText } from "@/engine/core/wording";
+import { ageText, countText, DASH, numberText } from "@/engine/core/wording";
 import { routeLengthNm } from "@/engine/navigation/routes/editing";
 import { useFocusPlace } from "@/hooks/useFocusPlace";
 import { useLastTrip } from "@/hooks/useLastTrip";
@@ -55,10 +55,12 @@ export function GoNoGoTile(tile: TileProps): ReactElement {
   }
   if (!assessment) return <TileFace tile={opening} subject={subject} {...CHECKING} />;
   const takeoff = assessment.movements[0];
+  const observedAt = takeoff?.findings.find(({ receipt }) => receipt?.source === "METAR")?.receipt
+    ?.reportedAt;
   const leaving =
     route.leaveNow || !takeoff
       ? "Leaving now"
-      : `Leaving ${localAndZuluText(Date.parse(takeoff.time), takeoff.timeZone, nowMs)}`;
+      : localAndZuluText(Date.parse(takeoff.time), takeoff.timeZone, nowMs);
   return (
     <TileFace
       tile={opening}
@@ -69,7 +71,10 @@ export function GoNoGoTile(tile: TileProps): ReactElement {
         assessment.verdict === "caution" && !assessment.complete && "Incomplete",
         mainReason(assessment),
       ]}
-      status={{ text: leaving, tone: "muted" }}
+      status={{
+        text: joinReadings(leaving, observedAt && `METAR ${ageText(Date.parse(observedAt), nowMs)}`),
+        tone: "muted",
+      }}
     />
   );
 }
