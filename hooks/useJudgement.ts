@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import type { Assessment, TripQuestion } from "@/engine/core/assessment";
-import type { CellId } from "@/engine/core/cells";
+import { cellsAround } from "@/engine/core/cells";
 import { toIso } from "@/engine/core/time";
 import type { Route, Waypoint } from "@/engine/core/trips";
 import { assessTrip } from "@/engine/decision/assessTrip";
@@ -23,16 +23,20 @@ export interface Judgement extends Pick<TripWeatherState, "area" | "refresh"> {
 
 const NO_WAYPOINTS: Waypoint[] = [];
 
+function stopsOf(waypoints: readonly Waypoint[]): Waypoint[] {
+  return waypoints.filter(({ stop }, index) => stop || index === 0 || index === waypoints.length - 1);
+}
+
 /** The airports landed at, and the alternates that the pilot named. */
 function airportIdentsOf(waypoints: readonly Waypoint[]): string[] {
-  return waypoints.flatMap(({ ident, kind, stop, alternateIdent }, index) => [
-    ...(kind === "airport" && (stop || index === 0 || index === waypoints.length - 1) ? [ident] : []),
+  return stopsOf(waypoints).flatMap(({ ident, kind, alternateIdent }) => [
+    ...(kind === "airport" ? [ident] : []),
     ...(alternateIdent ? [alternateIdent] : []),
   ]);
 }
 
 /** The route's verdict, worked out again each minute and whenever the weather or a record changes. */
-export function useJudgement(route: Route | null, moreCells?: readonly CellId[]): Judgement {
+export function useJudgement(route: Route | null, aroundStopsNm?: number): Judgement {
   const waypoints = route?.waypoints ?? NO_WAYPOINTS;
   const airportIdents = airportIdentsOf(waypoints);
   const airports = useAirports(airportIdents);
@@ -41,8 +45,11 @@ export function useJudgement(route: Route | null, moreCells?: readonly CellId[])
       const alternate = waypoint.alternateIdent && airports?.find(waypoint.alternateIdent);
       return alternate ? tripCells([alternate]) : [];
     });
-    return [...tripCells(waypoints), ...toAlternates, ...(moreCells ?? [])];
-  }, [waypoints, airports, moreCells]);
+    const aroundStops = aroundStopsNm
+      ? stopsOf(waypoints).flatMap((stop) => cellsAround([stop], aroundStopsNm))
+      : [];
+    return [...tripCells(waypoints), ...toAlternates, ...aroundStops];
+  }, [waypoints, airports, aroundStopsNm]);
   const { weather, area, areaPending, notamsPending, refresh } = useTripWeather(cells, airportIdents);
   const nowMs = useNow();
   const minimums = useActiveMinimums();

@@ -2,6 +2,8 @@ import type { Feed, FeedFailure } from "@/engine/core/feed";
 import { minutesSince } from "@/engine/core/time";
 import { ageText, zuluText } from "@/engine/core/wording";
 
+export const SAMPLE_LABEL = "Sample weather, not for flight";
+
 const OLD_COPY_MIN = 90;
 
 const CAUSES: Record<FeedFailure, string> = {

@@ -1,10 +1,12 @@
-import type { Assessment, Finding, Receipt } from "@/engine/core/assessment";
+import type { Assessment, Finding, Leg, Receipt } from "@/engine/core/assessment";
 import type { Route } from "@/engine/core/trips";
-import { ageText, numberText, zuluText } from "@/engine/core/wording";
+import { ageText, countText, durationText, numberText, zuluText } from "@/engine/core/wording";
+import { navLog } from "@/engine/decision/briefing/navLog";
+import { windText } from "./reportText";
 import { joinReadings } from "./unitText";
 
 /** "KAMW–KIOW–KALO", or "KAMW local". */
-export function routeText({ waypoints }: Pick<Route, "waypoints">): string {
+export function tripTitle({ waypoints }: Pick<Route, "waypoints">): string {
   const idents = waypoints.map(({ ident }) => ident);
   if (idents.length === 1) return `${idents[0]} local`;
   return (idents.length > 6 ? [...idents.slice(0, 3), "…", ...idents.slice(-2)] : idents).join("–");
@@ -43,5 +45,21 @@ export function measureText({ value, limit, unit }: Finding): string {
   return joinReadings(
     value !== null && Number.isFinite(value) && `Found ${figure(value)}`,
     limit !== null && `Limit ${figure(limit)}`,
+  );
+}
+
+export function legWindText({ windDirDeg, windKt, windSource }: Leg): string {
+  if (windSource === "none") return "No wind aloft known: timed in still air";
+  return `Wind ${windText({ windDirDeg, windKt, gustKt: null })}, ${windSource === "pilot" ? "typed by you" : "GFS model"}`;
+}
+
+export function totalsText({ legs }: Assessment): string {
+  const { distanceNm, eteMin, fuelGal } = navLog(legs).totals;
+  if (legs.length === 0) return "Local flight";
+  return joinReadings(
+    countText(legs.length, "leg"),
+    `${numberText(distanceNm)} NM`,
+    eteMin !== null && `${durationText(eteMin)} flying`,
+    fuelGal !== null && `${numberText(fuelGal, 1)} gal`,
   );
 }

@@ -1,6 +1,6 @@
 import { router, useIsFocused, useSegments } from "expo-router";
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { KeyboardAvoidingView, Platform, StyleSheet, View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/Icon";
 import { ScrollArea } from "@/components/ui/ScrollArea";
@@ -65,10 +65,17 @@ export function PageFrame({ title, action, children }: PageFrameProps): ReactEle
 }
 
 /** A frame around a scrolling column. A wide one lets a desktop window hold columns. */
-export function Page({ wide, children, ...frame }: PageFrameProps & { wide?: boolean }): ReactElement {
+export function Page({
+  wide,
+  scrollRef,
+  children,
+  ...frame
+}: PageFrameProps & { wide?: boolean; scrollRef?: Ref<ScrollView> }): ReactElement {
   return (
     <PageFrame {...frame}>
-      <ScrollArea maxWidth={wide ? WIDE_WIDTH : undefined}>{children}</ScrollArea>
+      <ScrollArea ref={scrollRef} maxWidth={wide ? WIDE_WIDTH : undefined}>
+        {children}
+      </ScrollArea>
     </PageFrame>
   );
 }

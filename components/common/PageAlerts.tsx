@@ -6,8 +6,7 @@ import { countText } from "@/engine/core/wording";
 import { useWeatherSource } from "@/hooks/useSettings";
 import { dismissReadProblems, retrySaving, useStorageHealth } from "@/hooks/useStorageHealth";
 import { READABLE_WIDTH, SPACE } from "@/theme/sizes";
-
-export const SAMPLE_LABEL = "Sample weather, not for flight";
+import { SAMPLE_LABEL } from "@/utils/feedText";
 
 /** What no screen may leave out: that the weather is not real, and that records are at risk. */
 export function PageAlerts(): ReactElement {

@@ -4,16 +4,20 @@ import type { Tone } from "@/theme/palettes";
 import { LARGE_FONT_SCALE, SPACE, type TypeSize } from "@/theme/sizes";
 import { spoken } from "@/utils/speech";
 import { Press } from "./Press";
-import { Type } from "./Type";
+import { Span, Type } from "./Type";
 
 interface ListRowProps {
   /** The left column: a time, a day or an id. */
   lead?: string;
   leadTone?: Tone;
+  /** Room for a word such as "Caution". */
+  wideLead?: boolean;
   icon?: ReactNode;
   title: string;
   tone?: Tone;
   size?: TypeSize;
+  /** Colored words on a line of their own, under the title. */
+  status?: { word: string; tone: Tone }[];
   /** Small lines under the title; build each with `joinReadings`. */
   readings?: (string | null | undefined | false)[];
   /** Replaces what a screen reader says. */
@@ -26,6 +30,8 @@ interface ListRowProps {
 export function ListRow({
   lead,
   leadTone,
+  wideLead,
+  status = [],
   icon,
   title,
   tone,
@@ -37,11 +43,11 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const stacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const shown = readings.filter((line): line is string => Boolean(line));
-  const said = label ?? [lead, title, ...shown].filter(Boolean).join(", ");
+  const said = label ?? [lead, title, ...status.map(({ word }) => word), ...shown].filter(Boolean).join(", ");
   const columns = (
     <View style={!stacked && styles.columns}>
       {lead === undefined ? null : (
-        <Type size={size} tone={leadTone} tabular style={styles.lead}>
+        <Type size={size} tone={leadTone} tabular style={[styles.lead, wideLead && styles.wideLead]}>
           {lead}
         </Type>
       )}
@@ -52,6 +58,15 @@ export function ListRow({
             {title}
           </Type>
         </View>
+        {status.length > 0 ? (
+          <Type>
+            {status.map(({ word, tone: wordTone }, index) => (
+              <Span key={word} tone={wordTone}>
+                {index > 0 ? `  ${word}` : word}
+              </Span>
+            ))}
+          </Type>
+        ) : null}
         {shown.map((line, index) => (
           <Type key={index} size="caption">
             {line}
@@ -75,6 +90,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: SPACE.tight + SPACE.hair },
   columns: { flexDirection: "row" },
   lead: { minWidth: 76, flexShrink: 0, paddingRight: SPACE.small },
+  wideLead: { minWidth: 96 },
   main: { flex: 1 },
   title: { flexDirection: "row", gap: SPACE.small },
 });

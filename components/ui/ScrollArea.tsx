@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import {
   Animated,
   Platform,
@@ -6,6 +6,7 @@ import {
   View,
   type FlatListProps,
   type LayoutChangeEvent,
+  type ScrollView,
   type ViewStyle,
 } from "react-native";
 import { READABLE_WIDTH, RULE_WIDTH, SPACE } from "@/theme/sizes";
@@ -70,6 +71,7 @@ function useScrolling(maxWidth: number) {
 interface ScrollAreaProps {
   maxWidth?: number;
   scrollEnabled?: boolean;
+  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 

@@ -1,67 +1,63 @@
-/** Invented records for the tests of the board and the pilot's tools. */
-export const AMES = {
-  id: "KAMW",
-  kind: "airport",
-  icao: "KAMW",
-  name: "Ames",
-  lat: 41.99,
-  lon: -93.62,
-  order: 0,
+import { EXAMPLE_AIRCRAFT } from "@/engine/performance/exampleAircraft";
+import { SAMPLE_AIRPORTS } from "@/server/standin/sampleAirports";
+import { SAMPLE_NOON } from "./sampleTime";
+
+export const MINIMUMS = {
+  name: "Mine",
+  ceilingFt: 2000,
+  visibilitySm: 5,
+  maxCrosswindKt: 10,
+  maxGustKt: 25,
+  nightAllowed: false,
 };
 
-export const TRAINER = {
-  id: "trainer",
-  tailNumber: "N0000X",
-  typeCode: "C172",
-  example: false,
-  cruiseTasKt: 110,
-  cruiseBurnGph: 10,
-  usableFuelGal: 40,
-  fuelLbPerGal: 6,
-  icingApproved: false,
-  emptyWeightLb: null,
-  emptyArmIn: null,
-  maxGrossLb: 2400,
-  fuelArmIn: null,
-  stations: [],
-  envelope: [],
-  takeoffFigures: [],
-  landingFigures: [],
+const FIT = {
+  illness: false,
+  medication: false,
+  stress: false,
+  alcohol: false,
+  fatigue: false,
+  emotion: false,
 };
 
-const stopAt = (ident, lat, lon) => ({ ident, lat, lon, kind: "airport", stop: true });
+export function routeThrough(idents, changes = {}) {
+  const waypoints = idents.split(" ").map((ident) => {
+    const { lat, lon } = SAMPLE_AIRPORTS.find(({ id }) => id === ident);
+    return { ident, kind: "airport", lat, lon, stop: true, groundMin: 20 };
+  });
+  return {
+    name: "",
+    aircraftId: null,
+    leaveNow: true,
+    departureTime: SAMPLE_NOON,
+    rules: "VFR",
+    cruiseAltFt: null,
+    waypoints,
+    ...changes,
+  };
+}
 
-/** A saved day of flying as the last trip, with a crosswind limit of 10 kt. */
-export const LAST_TRIP = {
-  favorites: [AMES],
-  aircraft: [TRAINER],
-  minimums: [
-    {
-      id: "own",
-      name: "Own",
-      ceilingFt: 2000,
-      visibilitySm: 5,
-      maxCrosswindKt: 10,
-      maxGustKt: 30,
-      nightAllowed: false,
-    },
-  ],
-  active: [{ id: "only", minimumsId: "own", routeId: "day" }],
-  routes: [
-    {
-      id: "day",
-      name: "Lunch in Iowa City",
-      aircraftId: "trainer",
-      leaveNow: true,
-      departureTime: "2027-01-06T18:00:00Z",
-      rules: "VFR",
-      cruiseAltFt: 3500,
-      fuelOnBoardGal: 40,
-      waypoints: [
-        stopAt("KAMW", 41.992, -93.622),
-        stopAt("KIOW", 41.639, -91.548),
-        stopAt("KALO", 42.557, -92.4),
-      ],
-    },
-  ],
+export const IN_THE_TRAINER = {
+  aircraftId: "trainer",
+  cruiseAltFt: 3000,
+  fuelOnBoardGal: 40,
+  loadsLb: { "Front Seats": 340 },
 };
+
+/** A fit pilot with minimums and an aircraft, and these routes by id, as records by collection name. */
+export function pilotRecords(routes = {}) {
+  return {
+    minimums: [{ id: "mine", ...MINIMUMS }],
+    active: [{ id: "only", minimumsId: "mine", routeId: Object.keys(routes)[0] ?? null }],
+    imsafe: [{ id: "latest", createdAt: SAMPLE_NOON, items: FIT, notes: "" }],
+    aircraft: [{ id: "trainer", ...EXAMPLE_AIRCRAFT[1].profile, example: false }],
+    routes: Object.entries(routes).map(([id, route]) => ({ id, ...route })),
+  };
+}
+
+/** The same records, as the `seed` of `launchApp`. */
+export function seedPilot(routes) {
+  const records = pilotRecords(routes);
+  return ({ PORTABLE_COLLECTIONS }) =>
+    Promise.all(PORTABLE_COLLECTIONS.map((each) => each.saveAll(records[each.name] ?? [])));
+}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { PointList, rearrangePoints } from "@/components/routes/editing/PointList";
 import { RouteActions } from "@/components/routes/editing/RouteActions";
-import { RoutePage } from "@/components/routes/editing/RoutePage";
+import { RoutePage } from "@/components/routes/RoutePage";
 import { RouteTextField } from "@/components/routes/editing/RouteTextField";
 import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { FuelAndLoad } from "@/components/routes/editing/FuelAndLoad";
 import { RULES } from "@/components/routes/editing/LegFields";
-import { RoutePage } from "@/components/routes/editing/RoutePage";
+import { RoutePage } from "@/components/routes/RoutePage";
 import { SavedField } from "@/components/routes/editing/SavedField";
 import { Choices } from "@/components/ui/Choices";
 import { Note } from "@/components/ui/Message";

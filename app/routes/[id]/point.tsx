@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { goBack } from "@/components/common/Page";
 import { LegFields } from "@/components/routes/editing/LegFields";
-import { RoutePage } from "@/components/routes/editing/RoutePage";
+import { RoutePage } from "@/components/routes/RoutePage";
 import {
   AlternateRow,
   TemperatureField,

@@ -46,6 +46,12 @@ export function remedyStep({ finding, assessment, route }: RemedyActionProps): R
     ],
     "choose-time": ["Leave Now", () => saveRoute({ ...route, leaveNow: true }, route.id)],
   };
+  if (finding.item === "alternate" && finding.status !== "pass") {
+    return [
+      `Choose an Alternate for ${finding.at}`,
+      () => router.push(`/routes/${route.id}/alternates?index=${index}`),
+    ];
+  }
   return finding.remedy && finding.status !== "pass" ? steps[finding.remedy] : null;
 }
 

@@ -8,7 +8,7 @@ import { planTrip } from "@/engine/decision/plan/planTrip";
 import { alternateRangeNm, fuelBurnedGal } from "@/engine/navigation/fuel";
 
 /** Beyond this the trip's weather is not held, so a field could only be listed as unknown. */
-const FURTHEST_NM = 100;
+export const FURTHEST_ALTERNATE_NM = 100;
 const MOST_NEAREST = 15;
 const MOST_REPORTING = 25;
 
@@ -43,7 +43,10 @@ export function findAlternates(
   const spareGal = known ? fuelGal - fuelBurnedGal(reserveMin, aircraft.cruiseBurnGph) : Infinity;
 
   const alternates: Alternate[] = [];
-  for (const { airport } of airports.near(from.waypoint, Math.min(rangeNm ?? Infinity, FURTHEST_NM))) {
+  for (const { airport } of airports.near(
+    from.waypoint,
+    Math.min(rangeNm ?? Infinity, FURTHEST_ALTERNATE_NM),
+  )) {
     if (alternates.length === MOST_NEAREST + MOST_REPORTING) break;
     const { metar, tafs } = siteOf(plan.sources.stations, airport);
     if (

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { Page } from "@/components/common/Page";
 import { Message } from "@/components/ui/Message";
 import { TextAction } from "@/components/ui/TextAction";
@@ -7,15 +7,21 @@ import type { Saved } from "@/engine/core/records";
 import type { Route } from "@/engine/core/trips";
 import { useRoute } from "@/hooks/useRoutes";
 
-interface RoutePageProps {
+interface RoutePageProps extends Pick<ComponentProps<typeof Page>, "wide" | "scrollRef"> {
+  action?(route: Saved<Route>): ReactNode;
   title: string | ((route: Route) => string);
   children(route: Saved<Route>): ReactNode;
 }
 
 /** A page about the route in the address. */
-export function RoutePage({ title, children }: RoutePageProps): ReactElement {
+export function RoutePage({ title, action, children, ...page }: RoutePageProps): ReactElement {
   const route = useRoute(useLocalSearchParams<{ id: string }>().id);
-  if (route) return <Page title={typeof title === "string" ? title : title(route)}>{children(route)}</Page>;
+  if (route)
+    return (
+      <Page {...page} action={action?.(route)} title={typeof title === "string" ? title : title(route)}>
+        {children(route)}
+      </Page>
+    );
   return (
     <Page title="Route">
       <Message text="This route is not on this device. It may have been deleted." />

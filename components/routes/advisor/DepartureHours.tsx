@@ -1,0 +1,140 @@
+import { memo, type ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { ListRow } from "@/components/ui/ListRow";
+import { Note } from "@/components/ui/Message";
+import { Press } from "@/components/ui/Press";
+import { Section } from "@/components/ui/Section";
+import { Type } from "@/components/ui/Type";
+import type { DepartureWindow } from "@/engine/core/assessment";
+import { useDepartureWindows } from "@/hooks/useAdvice";
+import type { Tone } from "@/theme/palettes";
+import { SPACE } from "@/theme/sizes";
+import { usePalette } from "@/theme/usePalette";
+import { clockText, localAndZuluText, weekdayText, zoneText } from "@/utils/localTime";
+import { joinReadings } from "@/utils/unitText";
+import { VERDICT_WORDS, verdictTone } from "@/utils/verdictText";
+import type { AdviceProps } from "./FixList";
+
+const BAR_HEIGHT = 28;
+/** A taller bar is a better hour, so that the strip reads without color. */
+const BAR_SHARES: Record<string, number> = { Go: 1, Caution: 0.6, Outlook: 0.35, "No-Go": 0.12 };
+
+const wordOf = (hour: DepartureWindow): string => (hour.outlook ? "Outlook" : VERDICT_WORDS[hour.verdict]);
+const toneOf = (hour: DepartureWindow): Tone => (hour.outlook ? "muted" : verdictTone(hour));
+
+/** Neighbouring hours with the same word. */
+function runsOf(hours: DepartureWindow[]): DepartureWindow[][] {
+  const runs: DepartureWindow[][] = [];
+  for (const hour of hours) {
+    const run = runs.at(-1);
+    if (run && wordOf(run[0]!) === wordOf(hour)) run.push(hour);
+    else runs.push([hour]);
+  }
+  return runs;
+}
+
+interface HourProps {
+  departureTime: string;
+  word: string;
+  tone: Tone;
+  timeZone: string;
+  chosen: boolean;
+  onChoose(departureTime: string): void;
+}
+
+const Hour = memo(function Hour({
+  departureTime,
+  word,
+  tone,
+  timeZone,
+  chosen,
+  onChoose,
+}: HourProps): ReactElement {
+  const color = usePalette()[tone];
+  const timeMs = Date.parse(departureTime);
+  const [day, clock] = [weekdayText(timeMs, timeZone), clockText(timeMs, timeZone)];
+  return (
+    <Press
+      role="radio"
+      selected={chosen}
+      label={`Leave ${day} ${clock}: ${word}`}
+      onPress={() => onChoose(departureTime)}
+      style={styles.hour}
+    >
+      <View style={{ height: BAR_HEIGHT * BAR_SHARES[word]!, backgroundColor: color }} />
+      <Type size="caption" tone={tone}>
+        {word}
+      </Type>
+      <Type size="caption" tabular underlined={chosen}>{`${clock}\n${day}`}</Type>
+    </Press>
+  );
+});
+
+/** The whole trip judged for each of the next 48 hours. The rows say in words what the strip shows. */
+export function DepartureHours({
+  question,
+  assessment,
+  onChoose,
+}: Omit<AdviceProps, "onReplan"> & Pick<HourProps, "onChoose">): ReactElement {
+  const hours = useDepartureWindows(question);
+  const timeZone = assessment.movements[0]?.timeZone ?? "UTC";
+  const dayAndClock = ({ departureTime }: DepartureWindow): string =>
+    `${weekdayText(Date.parse(departureTime), timeZone)} ${clockText(Date.parse(departureTime), timeZone)}`;
+
+  return (
+    <Section caption={`When to Leave, Next 48 Hours (${zoneText(question.nowMs, timeZone)})`}>
+      {hours === null ? (
+        <Note text="Judging each hour…" />
+      ) : (
+        <>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            role="radiogroup"
+            aria-label="Departure hours"
+            contentContainerStyle={styles.strip}
+          >
+            {hours.map((hour) => (
+              <Hour
+                key={hour.departureTime}
+                departureTime={hour.departureTime}
+                word={wordOf(hour)}
+                tone={toneOf(hour)}
+                timeZone={timeZone}
+                chosen={hour.departureTime === question.trip.departureTime}
+                onChoose={onChoose}
+              />
+            ))}
+          </ScrollView>
+          {runsOf(hours).map((run) => {
+            const [first, last] = [run[0]!, run.at(-1)!];
+            const until = run.length > 1 ? ` to ${clockText(Date.parse(last.departureTime), timeZone)}` : "";
+            const span = `${dayAndClock(first)}${until}`;
+            return (
+              <ListRow
+                key={first.departureTime}
+                lead={wordOf(first)}
+                leadTone={toneOf(first)}
+                wideLead
+                title={span}
+                readings={[joinReadings(run.length > 1 && `${run.length} hours`, first.reason)]}
+                label={joinReadings(
+                  `${wordOf(first)}, ${span}`,
+                  first.reason,
+                  `Leave ${localAndZuluText(Date.parse(first.departureTime), timeZone, question.nowMs)}`,
+                )}
+                onPress={() => onChoose(first.departureTime)}
+              />
+            );
+          })}
+          <Note text="Press an hour to leave then. IMSAFE and your NOTAM confirmation are left out. Outlook means nothing against it yet, but incomplete." />
+        </>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: SPACE.hair, paddingVertical: SPACE.small },
+  hour: { minWidth: 58, justifyContent: "flex-end", gap: SPACE.hair },
+});
