@@ -1,23 +1,53 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
+import { MINUTE_MS } from "@/engine/core/time";
+import type { GlanceSubjects } from "@/schemas/records/glance";
+import { mainReason, verdictTone, verdictWord } from "@/utils/verdictText";
 import { currentSnapshot, glanceSubjects } from "./glance/currentSnapshot";
 import { showSnapshot } from "./glance/surfaces";
 import { useAirport } from "./useAirports";
+import { useDeviceNow } from "./useDeviceNow";
 import { useFavorites } from "./useFavorites";
+import { useLastTrip } from "./useLastTrip";
 import { useAppearance, useUnits, useWeatherSource } from "./useSettings";
 import { useStationObservation } from "./useStation";
+
+/** A trip is judged every minute. Its time is rounded down, so that the widgets are not redrawn as often. */
+const JUDGED_STEP_MS = 5 * MINUTE_MS;
+
+function useTripSubject(): GlanceSubjects["trip"] {
+  const last = useLastTrip();
+  const { sample } = useWeatherSource();
+  const nowMs = useDeviceNow();
+  if (!last?.assessment) return null;
+  const { route, assessment, href } = last;
+  return {
+    name: route.name || route.waypoints.map(({ ident }) => ident).join(" – "),
+    word: verdictWord(assessment),
+    tone: verdictTone(assessment),
+    reason: mainReason(assessment),
+    path: href,
+    judgedAtMs: nowMs - (nowMs % JUDGED_STEP_MS),
+    sample,
+  };
+}
 
 /** Keeps the widgets and the watch up to date while the app is open. */
 export function useGlanceUpdates(): void {
   const airport = useAirport(useFavorites().find(({ icao }) => icao !== null)?.icao);
   const { metar } = useStationObservation(airport);
-  const { sample } = useWeatherSource();
-  const { nightMode } = useAppearance();
-  const { reportWind } = useUnits();
+  const trip = useTripSubject();
+  const settings = [useWeatherSource().sample, useAppearance().nightMode, useUnits().reportWind];
+  const content = airport === undefined ? null : JSON.stringify([airport?.ident, metar?.raw, trip, settings]);
 
-  useEffect(() => {
-    if (airport === undefined || Platform.isTV) return;
-    glanceSubjects.change({ airport: airport && { ident: airport.ident, stationId: airport.stationId } });
+  const publish = useEffectEvent(() => {
+    glanceSubjects.change({
+      airport: airport ? { ident: airport.ident, stationId: airport.stationId } : null,
+      trip,
+    });
     void showSnapshot(currentSnapshot(metar));
-  }, [airport, metar, sample, nightMode, reportWind]);
+  });
+  useEffect(() => {
+    if (content !== null && !Platform.isTV) publish();
+  }, [content]);
 }

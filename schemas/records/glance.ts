@@ -8,7 +8,7 @@ export const glanceRecord = v.object({
     v.object({
       name: v.string(),
       word: v.string(),
-      tone: v.picklist(["good", "caution", "bad", "ink"]),
+      tone: v.picklist(["good", "caution", "bad"]),
       reason: v.string(),
       path: v.string(),
       /** By the device's clock. */

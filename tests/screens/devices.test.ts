@@ -15,10 +15,10 @@ async function seed(stores) {
 const onShow = () =>
   JSON.stringify(Platform.OS === "ios" ? extras.timeline[0]?.props : extras.androidWidgets.Medium) ?? "";
 
-test("the widgets get the first Favorite's weather from the open app, and again when it is woken", async () => {
+test("the widgets get the first Favorite's weather and the last verdict from the open app, and again when it is woken", async () => {
   await startBackend({ reports: ["KAMW 061753Z 27012KT 10SM OVC012 10/02 A3001"] });
   const { waitFor } = await launchApp("/settings", seed);
-  await waitFor(() => expect(onShow()).toMatch(/KAMW.*"MVFR".*270°/));
+  await waitFor(() => expect(onShow()).toMatch(/"MVFR".*270° 12 kt.*"No-Go".*KAMW: Ceiling/i));
   expect(onShow()).toContain("Sample, not for flight");
   if (Platform.OS === "ios")
     expect(JSON.parse(extras.watch.snapshot)).toEqual(extras.timeline.map(({ props }) => props));
@@ -28,7 +28,7 @@ test("the widgets get the first Favorite's weather from the open app, and again 
   delete extras.androidWidgets.Medium;
   require("@/hooks/glance/surfaces").registerGlanceTasks();
   await extras.tasks[Platform.OS]();
-  expect(onShow()).toMatch(/KAMW.*"MVFR".*270°/);
+  expect(onShow()).toMatch(/"MVFR".*270° 12 kt.*"No-Go".*KAMW: Ceiling/i);
 });
 
 test("check 12: with night mode on, no screen has a color but red and black", async () => {

@@ -4,7 +4,8 @@ import { Reading } from "@/components/ui/Reading";
 import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { ageText, zuluText } from "@/engine/core/wording";
-import { disconnectCloud, syncNow, useDeviceNow, type Sync } from "@/hooks/useSync";
+import { useDeviceNow } from "@/hooks/useDeviceNow";
+import { disconnectCloud, syncNow, type Sync } from "@/hooks/useSync";
 import { SyncProblems } from "./SyncProblems";
 
 function statusWord({ running, problems, lastSyncAt }: Sync): string {
