@@ -2,9 +2,6 @@ import { startLiveBackend } from "@/tests/support/liveBackend";
 import { launchApp, network, quitApp, startBackend } from "@/tests/support/phone";
 import { startPushReceivers } from "@/tests/support/pushReceivers";
 
-// Keeps Expo from laying its own fetch over the one that reaches the test backend.
-process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
-
 const AMES = { kind: "place", icao: null, name: "Ames, IA", lat: 41.9921, lon: -93.6218, order: 0 };
 const saveAmes = ({ favorites }) => favorites.save(AMES, "41.99_-93.62");
 const cleanups = [];

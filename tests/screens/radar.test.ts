@@ -1,7 +1,5 @@
 import { launchApp, startBackend } from "@/tests/support/phone";
 
-// Keeps Expo from laying its own fetch over the one that reaches the test backend.
-process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 // The gesture helpers load the testing library again, inside a test, where it cannot add its hooks.
 process.env.RNTL_SKIP_AUTO_CLEANUP = "true";
 
@@ -16,6 +14,8 @@ test("on a phone the radar is red at night, shows a failed frame, pans, and open
       appearance.change({ nightMode: true });
     },
   );
+  // Compiled now: on a cold cache that takes longer than a query waits.
+  require("@/components/map/MapDrawing");
   fireEvent(await screen.findByTestId("map"), "layout", { nativeEvent: { layout: { width: 330 } } });
   const hidden = { includeHiddenElements: true };
   const tiles = await screen.findAllByTestId("radar-tile", hidden);
@@ -47,4 +47,4 @@ test("on a phone the radar is red at night, shows a failed frame, pans, and open
   const { height } = screen.getByTestId("map").props.style;
   await act(async () => fireGestureHandler(getByGestureTestId("map-tap"), [{ x: 165, y: height / 2 }]));
   await screen.findByText(/capable of producing a tornado is near Tulsa/);
-});
+}, 120_000);

@@ -9,8 +9,8 @@ import { polygonsSchema, ringSchema, simplifyRing } from "./rings";
 
 /** About 400 m. */
 const TOLERANCE_DEG = 0.004;
-/** Half of what the backend allows itself of this provider, which also serves the forecasts. */
-const FETCHES_PER_MINUTE = 150;
+/** Under half of what the backend allows itself of this provider, which also serves the list and forecasts. */
+const FETCHES_PER_MINUTE = 140;
 const AT_ONCE = 6;
 const RETRY_MS = 2 * MINUTE_MS;
 /** The service redraws a few zones each spring and fall. */
