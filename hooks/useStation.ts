@@ -5,8 +5,7 @@ import { mapFeed, type Feed } from "@/engine/core/feed";
 import type { Position } from "@/engine/core/geometry";
 import type { Located, Metar, Notam, Taf } from "@/engine/core/reports";
 import { withinRadius, type Near } from "@/engine/weather/nearby";
-import { isStale, keepQuietStations } from "@/engine/weather/staleness";
-import type { FeedQuery } from "@/services/backend/request";
+import { isStale } from "@/engine/weather/staleness";
 import { getDatis, getMetar, getNotams, getTaf } from "@/services/backend/weather";
 import { allAirports } from "@/stores/packs";
 import { useAirports, usePack } from "./useAirports";
@@ -31,13 +30,9 @@ export interface StationWeather extends StationObservation {
 
 export type NearbyStation = Near<Located<Metar>> & { airport: Airport };
 
-function lastMetars(stationIds: string[]): FeedQuery<Located<Metar>[]> {
-  return { ...getMetar(stationIds), keepParts: keepQuietStations };
-}
-
 /** An airport's own METAR, for screens that have no use for its TAF. */
 export function useStationObservation(airport: Airport | null | undefined): StationObservation {
-  const metarFeed = useFeed(airport ? lastMetars([airport.stationId]) : null);
+  const metarFeed = useFeed(airport ? getMetar([airport.stationId]) : null);
   const nowMs = useNow();
   const metar = metarFeed.data?.[0] ?? null;
   return { metar, metarFeed, stale: metar !== null && isStale(metar, nowMs) };
@@ -74,7 +69,7 @@ export function useNearbyStations({ lat, lon }: Position): Feed<NearbyStation[]>
       reportable && new Map(reportable.slice(0, MOST_ASKED_AIRPORTS).map((each) => [each.stationId, each]))
     );
   }, [index, lat, lon]);
-  const feed = useFeed(byStation?.size ? lastMetars([...byStation.keys()]) : null);
+  const feed = useFeed(byStation?.size ? getMetar([...byStation.keys()]) : null);
   if (byStation?.size === 0) return null;
   return mapFeed(feed, (metars) =>
     withinRadius(metars, { lat, lon }, Infinity).flatMap((station) => {

@@ -64,9 +64,15 @@ export function refreshFeed<T>(query: FeedQuery<T>): Promise<Feed<T>> {
   return refreshing.get(url) as Promise<Feed<T>>;
 }
 
+/** A feed that is not configured, or does not cover the place, will not mend by being asked again. */
+function isWorthRetrying({ failure }: Feed<unknown>): boolean {
+  return failure !== null && failure !== "not-configured" && failure !== "not-covered";
+}
+
 export function refreshIfDue<T>(query: FeedQuery<T>): void {
   const feed = held(query);
-  const failing = feed?.failure && !feed.failure.startsWith("not-");
+  const parts = feed?.data && query.partsOf ? query.partsOf(feed.data) : [];
+  const failing = feed && [feed, ...parts].some(isWorthRetrying);
   const waitedMs = Math.abs(Date.now() - (askedAtMs.get(query.path) ?? 0));
   if (!feed || waitedMs >= (failing ? RETRY_MS : query.refreshMs)) void refreshFeed(query);
 }

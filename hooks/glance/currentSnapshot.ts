@@ -1,5 +1,4 @@
 import type { Metar } from "@/engine/core/reports";
-import { keepQuietStations } from "@/engine/weather/staleness";
 import { glanceRecord } from "@/schemas/records/glance";
 import { connection, isSample } from "@/services/backend/connection";
 import { getMetar } from "@/services/backend/weather";
@@ -30,7 +29,6 @@ export function currentSnapshot(metar: Metar | null): Snapshot {
 export async function refreshedSnapshot(): Promise<Snapshot> {
   await Promise.all([openStores(), glanceSubjects.collection.open()]);
   const { airport } = glanceSubjects.get();
-  const feed =
-    airport && (await refreshFeed({ ...getMetar([airport.stationId]), keepParts: keepQuietStations }));
+  const feed = airport && (await refreshFeed(getMetar([airport.stationId])));
   return currentSnapshot(feed?.data?.[0] ?? null);
 }

@@ -17,8 +17,8 @@ export function getForecast(lat: number, lon: number): FeedQuery<Forecast> {
   return {
     path: `/forecast?${near({ lat, lon }, FORECAST_STEPS_PER_DEG)}`,
     schema: forecast,
-    // Short, so that a part which the backend was still loading soon arrives.
     refreshMs: MINUTE_MS,
+    partsOf: ({ parts }) => Object.values(parts),
     keepParts: (latest, { parts: earlier }) => ({
       ...latest,
       parts: {

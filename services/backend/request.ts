@@ -12,6 +12,8 @@ export interface FeedQuery<T> {
   refreshMs: number;
   /** For a reply made of several feeds: keeps the earlier copy of each part that has failed since. */
   keepParts?: (latest: T, earlier: T) => T;
+  /** The feeds inside such a reply, so that a failed one is soon asked for again. */
+  partsOf?: (data: T) => Feed<unknown>[];
 }
 
 export type Answer = { status: number; body: unknown } | { failure: FeedFailure };

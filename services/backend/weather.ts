@@ -5,6 +5,7 @@ import { cellOf, type CellId } from "@/engine/core/cells";
 import type { Located, Metar, Notam, Pirep, Taf } from "@/engine/core/reports";
 import { DAY_MS, MINUTE_MS } from "@/engine/core/time";
 import { keepAreaParts, type AreaWeather } from "@/engine/weather/area";
+import { keepQuietStations } from "@/engine/weather/staleness";
 import { advisoryList, tfr } from "@/schemas/replies/advisories";
 import { areaWeather } from "@/schemas/replies/area";
 import { atis, chartImage, navPoint } from "@/schemas/replies/aviation";
@@ -19,9 +20,14 @@ function listed(ids: readonly string[]): string {
   return [...new Set(ids.map((id) => encodeURIComponent(id.trim().toUpperCase())))].sort().join();
 }
 
-/** By `Airport.stationId`. A station without a report is left out of the answer. */
+/** By `Airport.stationId`. A station that has never reported is left out of the answer. */
 export function getMetar(ids: readonly string[]): FeedQuery<Located<Metar>[]> {
-  return { path: `/metar?ids=${listed(ids)}`, schema: v.array(metar), refreshMs: MINUTE_MS };
+  return {
+    path: `/metar?ids=${listed(ids)}`,
+    schema: v.array(metar),
+    refreshMs: MINUTE_MS,
+    keepParts: keepQuietStations,
+  };
 }
 
 /** A station has two, oldest first, while its newest issue has yet to start. */
@@ -66,6 +72,7 @@ export function getArea(cells: readonly CellId[]): FeedQuery<AreaWeather> {
     schema: areaWeather,
     refreshMs: MINUTE_MS,
     keepParts: keepAreaParts,
+    partsOf: Object.values,
   };
 }
 
