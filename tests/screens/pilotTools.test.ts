@@ -1,6 +1,10 @@
 import { readFileSync } from "node:fs";
 import { launchApp, startBackend } from "@/tests/support/phone";
 
+// With an empty cache, Jest first has to compile the whole app and the animation packages.
+const COLD_START_MS = 180_000;
+jest.setTimeout(COLD_START_MS);
+
 test("check 1: with a fresh install the tiles ask for a place", async () => {
   await startBackend();
   const { screen, press } = await launchApp("/");
@@ -15,7 +19,7 @@ test("check 11: a tile that is moved and resized stays so after a relaunch", asy
   await startBackend();
   const first = await launchApp("/");
   first.fireEvent(await first.screen.findByLabelText(/^Station, /), "longPress");
-  await first.screen.findByLabelText(/^Station, 3 of/);
+  await first.screen.findByLabelText(/^Station, 3 of/, {}, { timeout: COLD_START_MS });
   // Its import would otherwise register clean-up hooks in the middle of a test.
   process.env.RNTL_SKIP_AUTO_CLEANUP = "true";
   const { fireGestureHandler, getByGestureTestId } = require("react-native-gesture-handler/jest-utils");
