@@ -12,6 +12,8 @@ interface ListRowProps {
   leadTone?: Tone;
   /** Room for a word such as "Caution". */
   wideLead?: boolean;
+  /** An icon in place of the left column. */
+  marker?: ReactNode;
   icon?: ReactNode;
   title: string;
   tone?: Tone;
@@ -32,6 +34,7 @@ export function ListRow({
   leadTone,
   wideLead,
   status = [],
+  marker,
   icon,
   title,
   tone,
@@ -46,6 +49,7 @@ export function ListRow({
   const said = label ?? [lead, title, ...status.map(({ word }) => word), ...shown].filter(Boolean).join(", ");
   const columns = (
     <View style={!stacked && styles.columns}>
+      {marker ? <View style={styles.marker}>{marker}</View> : null}
       {lead === undefined ? null : (
         <Type size={size} tone={leadTone} tabular style={[styles.lead, wideLead && styles.wideLead]}>
           {lead}
@@ -90,6 +94,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: SPACE.tight + SPACE.hair },
   columns: { flexDirection: "row" },
   lead: { minWidth: 76, flexShrink: 0, paddingRight: SPACE.small },
+  marker: { paddingRight: SPACE.small },
   wideLead: { minWidth: 96 },
   main: { flex: 1 },
   title: { flexDirection: "row", gap: SPACE.small },

@@ -66,7 +66,13 @@ export function changesBetween(before: readonly Concern[], now: readonly Concern
     now.filter(({ status }) => status === "unknown").map(({ key }) => topic(key)),
   );
   const cleared = before.filter(
-    ({ key }) => !now.some((concern) => concern.key === key) && !unknownTopics.has(topic(key)),
+    ({ key, status }) =>
+      status !== "unknown" && !now.some((concern) => concern.key === key) && !unknownTopics.has(topic(key)),
   );
-  return [...standing, ...cleared.map((concern): Change => ({ ...concern, kind: "cleared", before: null }))];
+  const changes = [
+    ...standing,
+    ...cleared.map((concern): Change => ({ ...concern, kind: "cleared", before: null })),
+  ];
+  // A landing and the takeoff after it often change in the same words.
+  return [...new Map(changes.map((change) => [change.kind + change.at + change.text, change])).values()];
 }

@@ -12,7 +12,10 @@ import { directionText, durationText, numberText } from "@/engine/core/wording";
 import { findAlternates, FURTHEST_ALTERNATE_NM } from "@/engine/decision/advice/alternates";
 import { saveRoute } from "@/hooks/useRoutes";
 import { joinReadings } from "@/utils/unitText";
-import { verdictTone, verdictWord } from "@/utils/verdictText";
+import { verdictTone } from "@/utils/verdictText";
+
+/** Never "Go": a field's NOTAMs are read only once it is named. */
+const STANDING = { go: "Within minimums", caution: "Caution", "no-go": "Outside minimums" };
 
 function Alternates({ route, question, assessment }: JudgedRoute): ReactElement {
   const landings = assessment.movements.filter(({ kind }) => kind === "landing");
@@ -74,7 +77,7 @@ function Alternates({ route, question, assessment }: JudgedRoute): ReactElement 
                     category
                       ? { word: category, tone: category }
                       : { word: "Category unknown", tone: "caution" },
-                    { word: verdictWord(alternate), tone: verdictTone(alternate) },
+                    { word: STANDING[alternate.verdict], tone: verdictTone(alternate) },
                   ]}
                   readings={[
                     joinReadings(

@@ -39,7 +39,7 @@ export function FindingRow({ finding, assessment, placed }: FindingRowProps): Re
   return (
     <View>
       <ListRow
-        icon={<Icon name={STATUS_ICONS[status]} tone={STATUS_TONES[status]} />}
+        marker={<Icon name={STATUS_ICONS[status]} tone={STATUS_TONES[status]} />}
         title={text}
         size={status === "fail" && !placed ? "row" : "body"}
         readings={[where]}

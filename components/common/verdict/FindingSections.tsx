@@ -1,7 +1,7 @@
-import { Fragment, useState, type ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
-import { TextAction } from "@/components/ui/TextAction";
+import { ShortList } from "@/components/ui/ShortList";
 import type { Assessment, FindingStatus } from "@/engine/core/assessment";
 import type { Saved } from "@/engine/core/records";
 import type { Route } from "@/engine/core/trips";
@@ -14,7 +14,6 @@ const CAPTIONS: Record<FindingStatus, string> = {
   unknown: "Missing",
   pass: "Passed",
 };
-const FIRST_SHOWN = 8;
 
 interface FindingSectionProps {
   status: FindingStatus;
@@ -28,44 +27,38 @@ export function FindingSection({
   status,
   assessment,
   route,
-  firstShown = FIRST_SHOWN,
+  firstShown = Infinity,
 }: FindingSectionProps): ReactElement | null {
-  const [whole, setWhole] = useState(false);
   const all = assessment.findings.filter((finding) => finding.status === status);
   if (all.length === 0) return null;
-  const shown = whole || all.length <= firstShown + 1 ? all : all.slice(0, firstShown);
-  const steps = shown.map((finding) => remedyStep({ finding, assessment, route }));
   return (
     <Section caption={CAPTIONS[status]}>
-      {shown.map((finding, index) => {
-        const step = steps[index];
-        const isLastOfItsKind = step && steps.findLastIndex((other) => other?.[0] === step[0]) === index;
-        return (
-          <Fragment key={`${index} ${finding.item} ${finding.at}`}>
-            <FindingRow finding={finding} assessment={assessment} />
-            {isLastOfItsKind ? <RemedyAction step={step} /> : null}
-          </Fragment>
-        );
-      })}
-      {shown === all ? null : (
-        <TextAction
-          size="row"
-          title={`Show All ${all.length}`}
-          label={`Show All ${all.length} ${CAPTIONS[status]}`}
-          onPress={() => setWhole(true)}
-        />
-      )}
+      <ShortList items={all} first={all.slice(0, firstShown)} noun={CAPTIONS[status]}>
+        {(shown) => {
+          const steps = shown.map((finding) => remedyStep({ finding, assessment, route }));
+          return shown.map((finding, index) => {
+            const step = steps[index];
+            const isLastOfItsKind = step && steps.findLastIndex((other) => other?.[0] === step[0]) === index;
+            return (
+              <Fragment key={`${index} ${finding.item} ${finding.at}`}>
+                <FindingRow finding={finding} assessment={assessment} />
+                {isLastOfItsKind ? <RemedyAction step={step} /> : null}
+              </Fragment>
+            );
+          });
+        }}
+      </ShortList>
     </Section>
   );
 }
 
-/** Failing items first, then cautions, then what is missing. */
+/** Failing items first, then cautions, then all that is missing, since the pilot can settle much of that. */
 export function Concerns(props: Omit<FindingSectionProps, "status">): ReactElement {
   return (
     <>
       <FindingSection {...props} status="fail" />
       <FindingSection {...props} status="caution" />
-      <FindingSection {...props} status="unknown" />
+      <FindingSection {...props} status="unknown" firstShown={Infinity} />
     </>
   );
 }

@@ -1,10 +1,11 @@
 import { router } from "expo-router";
-import { useCallback, useDeferredValue, useMemo, type ReactElement } from "react";
+import { useDeferredValue, useMemo, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Concerns, NotChecked } from "@/components/common/verdict/FindingSections";
 import { PilotReadings } from "@/components/common/verdict/PilotReadings";
 import { VerdictHeadline } from "@/components/common/verdict/VerdictHeadline";
 import { Note } from "@/components/ui/Message";
+import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
@@ -46,7 +47,6 @@ export function Advisor({ route, onReplanned }: { route: Saved<Route>; onReplann
     [later, wide, leaveAt, replan],
   );
   const shown = judged && details;
-  const open = useCallback((page: string) => router.push(`/routes/${route.id}/${page}`), [route.id]);
 
   return (
     <View style={wide && styles.columns}>
@@ -58,24 +58,32 @@ export function Advisor({ route, onReplanned }: { route: Saved<Route>; onReplann
           </Type>
         ) : null}
         <PlanReadings route={route} assessment={assessment} />
+        <Row style={styles.pages}>
+          {Object.entries(PAGES).map(([page, title]) => (
+            <TextAction
+              key={page}
+              size="body"
+              title={title}
+              onPress={() => router.push(`/routes/${route.id}/${page}`)}
+            />
+          ))}
+        </Row>
         {undo ? <TextAction size="row" title="Undo the Change" onPress={undo} /> : null}
         {judged ? (
           <>
             <Changes route={route} assessment={judged.assessment} />
             <FixList {...judged} onReplan={(trip) => replan(trip, judged.question.trip)} />
-            <Concerns assessment={judged.assessment} route={route} firstShown={4} />
+            <Concerns assessment={judged.assessment} route={route} firstShown={3} />
           </>
         ) : null}
+        {wide ? null : shown?.hours}
         {shown?.timeline}
       </View>
       <View style={wide && styles.column}>
         {shown?.map}
-        {shown?.hours}
+        {wide ? shown?.hours : null}
         {shown?.altitudes}
         <Section>
-          {Object.entries(PAGES).map(([page, title]) => (
-            <TextAction key={page} title={title} onPress={() => open(page)} />
-          ))}
           <PilotReadings />
         </Section>
         {assessment?.assumptions.length ? (
@@ -93,5 +101,6 @@ export function Advisor({ route, onReplanned }: { route: Saved<Route>; onReplann
 
 const styles = StyleSheet.create({
   columns: { flexDirection: "row", gap: 2 * SPACE.gutter },
+  pages: { justifyContent: "space-between", columnGap: SPACE.small },
   column: { flex: 1 },
 });

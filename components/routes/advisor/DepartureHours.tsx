@@ -4,17 +4,20 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Note } from "@/components/ui/Message";
 import { Press } from "@/components/ui/Press";
 import { Section } from "@/components/ui/Section";
+import { ShortList } from "@/components/ui/ShortList";
 import { Type } from "@/components/ui/Type";
 import type { DepartureWindow } from "@/engine/core/assessment";
+import { zuluText } from "@/engine/core/wording";
 import { useDepartureWindows } from "@/hooks/useAdvice";
 import type { Tone } from "@/theme/palettes";
 import { SPACE } from "@/theme/sizes";
 import { usePalette } from "@/theme/usePalette";
-import { clockText, localAndZuluText, weekdayText, zoneText } from "@/utils/localTime";
+import { clockText, weekdayText, zoneText } from "@/utils/localTime";
 import { joinReadings } from "@/utils/unitText";
 import { VERDICT_WORDS, verdictTone } from "@/utils/verdictText";
 import type { AdviceProps } from "./FixList";
 
+const FIRST_RUNS = 3;
 const BAR_HEIGHT = 28;
 /** A taller bar is a better hour, so that the strip reads without color. */
 const BAR_SHARES: Record<string, number> = { Go: 1, Caution: 0.6, Outlook: 0.35, "No-Go": 0.12 };
@@ -70,7 +73,40 @@ const Hour = memo(function Hour({
   );
 });
 
-/** The whole trip judged for each of the next 48 hours. The rows say in words what the strip shows. */
+/** The strip in words, led by the first spans that are not ruled out. */
+function Runs({
+  runs,
+  timeZone,
+  onChoose,
+}: { runs: DepartureWindow[][] } & Pick<HourProps, "timeZone" | "onChoose">): ReactElement {
+  const open = runs.filter(([first]) => first!.verdict !== "no-go");
+  return (
+    <ShortList items={runs} first={(open.length > 0 ? open : runs).slice(0, FIRST_RUNS)} noun="Spans">
+      {(shown) =>
+        shown.map((run) => {
+          const first = run[0]!;
+          const [fromMs, toMs] = [Date.parse(first.departureTime), Date.parse(run.at(-1)!.departureTime)];
+          const [fromDay, toDay] = [weekdayText(fromMs, timeZone), weekdayText(toMs, timeZone)];
+          const until =
+            toMs > fromMs ? `–${toDay === fromDay ? "" : `${toDay} `}${clockText(toMs, timeZone)}` : "";
+          return (
+            <ListRow
+              key={fromMs}
+              lead={wordOf(first)}
+              leadTone={toneOf(first)}
+              wideLead
+              title={`${fromDay} ${clockText(fromMs, timeZone)}${until}`}
+              readings={[joinReadings(`From ${zuluText(fromMs)}`, first.reason)]}
+              onPress={() => onChoose(first.departureTime)}
+            />
+          );
+        })
+      }
+    </ShortList>
+  );
+}
+
+/** The whole trip judged for each of the next 48 hours. */
 export function DepartureHours({
   question,
   assessment,
@@ -78,9 +114,6 @@ export function DepartureHours({
 }: Omit<AdviceProps, "onReplan"> & Pick<HourProps, "onChoose">): ReactElement {
   const hours = useDepartureWindows(question);
   const timeZone = assessment.movements[0]?.timeZone ?? "UTC";
-  const dayAndClock = ({ departureTime }: DepartureWindow): string =>
-    `${weekdayText(Date.parse(departureTime), timeZone)} ${clockText(Date.parse(departureTime), timeZone)}`;
-
   return (
     <Section caption={`When to Leave, Next 48 Hours (${zoneText(question.nowMs, timeZone)})`}>
       {hours === null ? (
@@ -106,27 +139,7 @@ export function DepartureHours({
               />
             ))}
           </ScrollView>
-          {runsOf(hours).map((run) => {
-            const [first, last] = [run[0]!, run.at(-1)!];
-            const until = run.length > 1 ? ` to ${clockText(Date.parse(last.departureTime), timeZone)}` : "";
-            const span = `${dayAndClock(first)}${until}`;
-            return (
-              <ListRow
-                key={first.departureTime}
-                lead={wordOf(first)}
-                leadTone={toneOf(first)}
-                wideLead
-                title={span}
-                readings={[joinReadings(run.length > 1 && `${run.length} hours`, first.reason)]}
-                label={joinReadings(
-                  `${wordOf(first)}, ${span}`,
-                  first.reason,
-                  `Leave ${localAndZuluText(Date.parse(first.departureTime), timeZone, question.nowMs)}`,
-                )}
-                onPress={() => onChoose(first.departureTime)}
-              />
-            );
-          })}
+          <Runs runs={runsOf(hours)} timeZone={timeZone} onChoose={onChoose} />
           <Note text="Press an hour to leave then. IMSAFE and your NOTAM confirmation are left out. Outlook means nothing against it yet, but incomplete." />
         </>
       )}

@@ -28,7 +28,7 @@ export function NavLogTable({ legs }: { legs: readonly Leg[] }): ReactElement {
                   <Type size="caption" tone="muted">
                     {cell && NAV_LOG_COLUMNS[index]!.code}
                   </Type>
-                  <Type tabular>{cell}</Type>
+                  <Type>{cell}</Type>
                 </View>
               ))}
             </View>

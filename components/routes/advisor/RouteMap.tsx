@@ -3,7 +3,7 @@ import { MapView } from "@/components/map/MapView";
 import type { MapArea, MapLine, MapMarker } from "@/components/map/shapes";
 import { Section } from "@/components/ui/Section";
 import type { Assessment, TripQuestion } from "@/engine/core/assessment";
-import { FLIGHT_CATEGORIES } from "@/engine/core/reports";
+import { FLIGHT_CATEGORIES, type FlightCategory } from "@/engine/core/reports";
 import { countText } from "@/engine/core/wording";
 import { hazardsAround } from "@/engine/decision/briefing/hazardsAround";
 import { tripTitle } from "@/utils/tripText";
@@ -14,6 +14,9 @@ interface RouteMapProps {
   assessment: Assessment;
   height?: number;
 }
+
+const wordUnlessVfr = (category?: FlightCategory | null): string | undefined =>
+  category && category !== "VFR" ? category : undefined;
 
 function mapContent({ question, assessment }: RouteMapProps): {
   lines: MapLine[];
@@ -48,16 +51,27 @@ function mapContent({ question, assessment }: RouteMapProps): {
       dashed: !severe,
     })),
     markers: [
-      ...stations.map(({ stationId, lat, lon, category }): MapMarker => ({
-        id: `station ${stationId}`,
-        lat,
-        lon,
-        tone: category ?? "muted",
-        label: category && category !== "VFR" ? category : undefined,
-      })),
       ...[...new Map(waypoints.map((point) => [point.ident, point])).values()].map(
-        ({ ident, lat, lon }): MapMarker => ({ id: ident, lat, lon, tone: "ink", label: ident }),
+        ({ ident, lat, lon }): MapMarker => {
+          const category = stations.find(({ stationId }) => stationId === ident)?.category;
+          return {
+            id: ident,
+            lat,
+            lon,
+            tone: category ?? "ink",
+            label: [ident, wordUnlessVfr(category)].join(" ").trim(),
+          };
+        },
       ),
+      ...stations
+        .filter(({ stationId }) => !waypoints.some(({ ident }) => ident === stationId))
+        .map(({ stationId, lat, lon, category }): MapMarker => ({
+          id: stationId,
+          lat,
+          lon,
+          tone: category ?? "muted",
+          label: wordUnlessVfr(category),
+        })),
     ],
     summary: [
       `${tripTitle(question.trip)}.`,
