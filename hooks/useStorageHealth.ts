@@ -10,5 +10,5 @@ export function retrySaving(): void {
 }
 
 export function dismissReadProblems(): void {
-  storageHealth.setState({ damaged: [], newerCount: 0, unreadable: [] });
+  storageHealth.setState({ damaged: [], newer: [], unreadable: [] });
 }

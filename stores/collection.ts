@@ -13,7 +13,7 @@ import {
   toStoredText,
   type StoredText,
 } from "@/services/storage/recordStorage";
-import { persist, storageHealth } from "./storageHealth";
+import { leaveAlone, persist, storageHealth } from "./storageHealth";
 
 export interface CollectionState<T> {
   /** False until storage has been read: an empty list means nothing before then. */
@@ -63,18 +63,24 @@ export function createCollection<T extends object>(name: string, schema: v.Gener
     store.setState({ opened, byId, live });
   }
 
+  /** If it cannot be moved it stays where it is, and is reported again at the next launch. */
+  function reportDamaged(entry: StoredText): void {
+    const id = entry[0].slice(collectionPrefix(name).length);
+    storageHealth.setState(({ damaged }) => ({ damaged: [...damaged, name] }));
+    setAside(entry, () => store.getState().byId.has(id)).catch(() => {});
+  }
+
   function* readEntries(entries: readonly StoredText[]): Generator<void, Stored<T>[]> {
     const records: Stored<T>[] = [];
+    const newerKeys: string[] = [];
     for (const [index, entry] of entries.entries()) {
       const record = checkRecord(schema, parseJson(entry[1]));
-      if (record === "newer") storageHealth.setState(({ newerCount }) => ({ newerCount: newerCount + 1 }));
-      else if (record === "damaged") {
-        storageHealth.setState(({ damaged }) => ({ damaged: [...damaged, name] }));
-        // If it cannot be moved it stays where it is, and is reported again at the next launch.
-        setAside(entry).catch(() => {});
-      } else records.push(record);
+      if (record === "newer") newerKeys.push(entry[0]);
+      else if (record === "damaged") reportDamaged(entry);
+      else records.push(record);
       if ((index + 1) % RECORDS_AT_A_TIME === 0) yield;
     }
+    leaveAlone(newerKeys);
     return records;
   }
 

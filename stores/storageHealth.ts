@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { createQueue } from "@/services/queue";
 import { writeRecords } from "@/services/storage/recordStorage";
 
 interface StorageHealth {
@@ -6,8 +7,8 @@ interface StorageHealth {
   unsavedCount: number;
   /** Names of the collections where a record was set aside in this run, once for each record. */
   damaged: string[];
-  /** Records written by a later version of the app, and left alone. */
-  newerCount: number;
+  /** Keys of the records written by a later version of the app. */
+  newer: string[];
   /** Collections that the device failed to read at all. */
   unreadable: string[];
 }
@@ -15,15 +16,22 @@ interface StorageHealth {
 export const storageHealth = createStore<StorageHealth>(() => ({
   unsavedCount: 0,
   damaged: [],
-  newerCount: 0,
+  newer: [],
   unreadable: [],
 }));
 
 const unsaved = new Map<string, string>();
+const newerKeys = new Set<string>();
+// One write at a time, or a second try could land on top of a later edit.
+const inTurn = createQueue();
 
-/** Stores the entries, along with any that failed before. False when the device refused. */
-export async function persist(entries: [key: string, text: string][] = []): Promise<boolean> {
-  for (const [key, text] of entries) unsaved.set(key, text);
+/** Reports records of a later format. From now on nothing is written over them. */
+export function leaveAlone(keys: string[]): void {
+  for (const key of keys) newerKeys.add(key);
+  if (keys.length > 0) storageHealth.setState({ newer: [...newerKeys] });
+}
+
+async function writeUnsaved(): Promise<boolean> {
   const batch = [...unsaved];
   try {
     if (batch.length > 0) await writeRecords(batch);
@@ -34,4 +42,11 @@ export async function persist(entries: [key: string, text: string][] = []): Prom
     storageHealth.setState({ unsavedCount: unsaved.size });
     return false;
   }
+}
+
+/** Stores the entries, along with any that failed before. False when the device refused. */
+export function persist(entries: [key: string, text: string][] = []): Promise<boolean> {
+  leaveAlone(entries.map(([key]) => key).filter((key) => newerKeys.has(key)));
+  for (const [key, text] of entries) if (!newerKeys.has(key)) unsaved.set(key, text);
+  return inTurn(writeUnsaved);
 }

@@ -11,11 +11,11 @@ import { SAMPLE_LABEL } from "@/utils/feedText";
 /** What no screen may leave out: that the weather is not real, and that records are at risk. */
 export function PageAlerts(): ReactElement {
   const { sample } = useWeatherSource();
-  const { unsavedCount, damaged, newerCount, unreadable } = useStorageHealth();
+  const { unsavedCount, damaged, newer, unreadable } = useStorageHealth();
   const readProblems = [
     damaged.length > 0 &&
       `${countText(damaged.length, "damaged record")} set aside (${[...new Set(damaged)].join(", ")}). The rest are intact.`,
-    newerCount > 0 && `Update the app to open ${countText(newerCount, "newer record")}.`,
+    newer.length > 0 && `Update the app to open or change ${countText(newer.length, "newer record")}.`,
     unreadable.length > 0 && `This device could not read: ${unreadable.join(", ")}. Restart the app.`,
   ].filter(Boolean);
 

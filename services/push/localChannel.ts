@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { distanceNm, type Position } from "@/engine/core/geometry";
 import type { PushMessage } from "@/engine/core/storms";
 import { SM_PER_NM } from "@/engine/core/units";
+import { writeRecords } from "@/services/storage/recordStorage";
 import type { MessageHandler, PushChannel } from "./pushChannel";
 
 const KEY_PREFIX = "local-push:";
@@ -17,7 +18,7 @@ const handlers = new Set<MessageHandler>();
 /** Push without a server, for the sample weather and for tests. Nothing leaves the device. */
 export const localChannel: LocalChannel = {
   async register(areaId, lat, lon, radiusMi) {
-    await AsyncStorage.setItem(KEY_PREFIX + areaId, [lat, lon, radiusMi].join());
+    await writeRecords([[KEY_PREFIX + areaId, [lat, lon, radiusMi].join()]]);
     return LOCAL_TOKEN;
   },
   unregister: (areaId) => AsyncStorage.removeItem(KEY_PREFIX + areaId),

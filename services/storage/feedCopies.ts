@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createQueue } from "@/services/queue";
 
 const PREFIX = "cache:";
 /** About a quarter of a browser's storage, and under Android's limit for one row. */
@@ -6,7 +7,8 @@ export const MAX_CACHE_CHARS = 1_200_000;
 const TIME_DIGITS = 13;
 
 /** Each entry's size, oldest first. An entry is the time of its saving followed by JSON. */
-let sizes: Promise<Map<string, number>> | undefined;
+let sizes: Map<string, number> | undefined;
+const inTurn = createQueue();
 
 async function cacheKeys(): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
@@ -29,33 +31,37 @@ export async function readCached(name: string): Promise<unknown> {
   }
 }
 
-export async function writeCached(name: string, value: unknown): Promise<void> {
-  const key = PREFIX + name;
-  const text = String(Date.now()).padStart(TIME_DIGITS, "0") + JSON.stringify(value);
-  try {
-    // An older copy left behind would come back after a relaunch in place of this one.
-    await AsyncStorage.removeItem(key);
-    const held = await (sizes ??= measure());
-    held.delete(key);
-    if (text.length > MAX_CACHE_CHARS / 2) return;
-    let excessChars = [...held.values()].reduce((sum, size) => sum + size, text.length) - MAX_CACHE_CHARS;
-    const evicted: string[] = [];
-    for (const [oldKey, size] of held) {
-      if (excessChars <= 0) break;
-      excessChars -= size;
-      held.delete(oldKey);
-      evicted.push(oldKey);
-    }
-    held.set(key, text.length);
-    if (evicted.length > 0) await AsyncStorage.multiRemove(evicted);
-    await AsyncStorage.setItem(key, text);
-  } catch {
-    // With storage full, the copy lives in memory only.
+async function replace(key: string, text: string): Promise<void> {
+  // An older copy left behind would come back after a relaunch in place of this one.
+  await AsyncStorage.removeItem(key);
+  const held = (sizes ??= await measure());
+  held.delete(key);
+  if (text.length > MAX_CACHE_CHARS / 2) return;
+  let excessChars = [...held.values()].reduce((sum, size) => sum + size, text.length) - MAX_CACHE_CHARS;
+  const evicted: string[] = [];
+  for (const [oldKey, size] of held) {
+    if (excessChars <= 0) break;
+    excessChars -= size;
+    held.delete(oldKey);
+    evicted.push(oldKey);
   }
+  if (evicted.length > 0) await AsyncStorage.multiRemove(evicted);
+  await AsyncStorage.setItem(key, text);
+  held.set(key, text.length);
 }
 
-export async function clearWeatherCache(): Promise<void> {
-  sizes = undefined;
-  const keys = await cacheKeys();
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+/** Never rejects: with storage full, the copy lives in memory only. */
+export function writeCached(name: string, value: unknown): Promise<void> {
+  const text = String(Date.now()).padStart(TIME_DIGITS, "0") + JSON.stringify(value);
+  return inTurn(() => replace(PREFIX + name, text)).catch(() => {});
+}
+
+/** Empties the cache, and lets no new copy take the room before `write` has had it. */
+export function inPlaceOfCache(write: () => Promise<void>): Promise<void> {
+  return inTurn(async () => {
+    sizes = undefined;
+    const keys = await cacheKeys();
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+    await write();
+  });
 }

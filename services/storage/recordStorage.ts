@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { RecordStamp } from "@/engine/core/records";
-import { clearWeatherCache } from "./feedCopies";
+import { inPlaceOfCache } from "./feedCopies";
 
 // One key for each record: a save is all or nothing, and touches no other record.
 const RECORD_PREFIX = "r:";
@@ -26,19 +26,15 @@ export function readCollection(collection: string): Promise<readonly StoredText[
 }
 
 /** When storage is full, the cached weather gives way. Rejects if that is not enough. */
-export async function writeRecords(entries: [key: string, text: string][]): Promise<void> {
-  try {
-    await AsyncStorage.multiSet(entries);
-  } catch {
-    await clearWeatherCache();
-    await AsyncStorage.multiSet(entries);
-  }
+export function writeRecords(entries: [key: string, text: string][]): Promise<void> {
+  const write = (): Promise<void> => AsyncStorage.multiSet(entries);
+  return write().catch(() => inPlaceOfCache(write));
 }
 
 /** Keeps a damaged record's text under another key, where no later save can overwrite it. */
-export async function setAside([key, text]: StoredText): Promise<void> {
+export async function setAside([key, text]: StoredText, isReplaced: () => boolean): Promise<void> {
   await writeRecords([[`${SET_ASIDE_PREFIX}${Date.now()}:${key}`, text ?? ""]]);
-  await AsyncStorage.removeItem(key);
+  if (!isReplaced()) await AsyncStorage.removeItem(key);
 }
 
 export function readSetAside(): Promise<readonly StoredText[]> {

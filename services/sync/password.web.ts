@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { writeRecords } from "@/services/storage/recordStorage";
 
 const KEY = "webdav-password";
 
@@ -9,5 +10,5 @@ export function readPassword(): Promise<string | null> {
 }
 
 export function keepPassword(password: string | null): Promise<void> {
-  return password === null ? AsyncStorage.removeItem(KEY) : AsyncStorage.setItem(KEY, password);
+  return password === null ? AsyncStorage.removeItem(KEY) : writeRecords([[KEY, password]]);
 }
