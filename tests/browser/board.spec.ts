@@ -1,6 +1,6 @@
 import { DEFAULT_TILES, TOOLS } from "@/components/board/tools";
 import { expect, expectAccessible, seedRecords, test } from "@/tests/support/browser";
-import { AMES, LAST_TRIP } from "@/tests/support/pilotRecords";
+import { AMES, LAST_TRIP } from "@/tests/support/toolRecords";
 
 const tile = (page, title) => page.getByRole("button", { name: new RegExp(`^${title},`) });
 const press = (page, name) => page.getByRole("button", { name }).first().click();

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, seedRecords, test } from "@/tests/support/browser";
-import { AMES, TRAINER } from "@/tests/support/pilotRecords";
+import { AMES, TRAINER } from "@/tests/support/toolRecords";
 
 const field = (page, caption) => page.getByRole("textbox", { name: new RegExp(`^${caption}(,|$)`) });
 const answer = (page) => page.getByRole("status").first();

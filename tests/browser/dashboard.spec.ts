@@ -1,5 +1,5 @@
 import { expect, expectAccessible, seedRecords, test } from "@/tests/support/browser";
-import { LAST_TRIP } from "@/tests/support/pilotRecords";
+import { LAST_TRIP } from "@/tests/support/toolRecords";
 
 const press = (page, name) => page.getByRole("button", { name }).click();
 
