@@ -4,6 +4,7 @@ const { launchOptions } = require("./tests/support/chromium");
 module.exports = defineConfig({
   testDir: "tests/browser",
   tsconfig: "tsconfig.json",
+  projects: [{ name: "app" }, { name: "banner", testMatch: "banner.shots.ts" }],
   fullyParallel: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },
