@@ -9,7 +9,7 @@ import { useAirport } from "./useAirports";
 import { useDeviceNow } from "./useDeviceNow";
 import { useFavorites } from "./useFavorites";
 import { useLastTrip } from "./useLastTrip";
-import { useAppearance, useUnits, useWeatherSource } from "./useSettings";
+import { useAppearance, useChosenUnits, useWeatherSource } from "./useSettings";
 import { useStationObservation } from "./useStation";
 
 /** A trip is judged every minute. Its time is rounded down, so that the widgets are not redrawn as often. */
@@ -37,7 +37,7 @@ export function useGlanceUpdates(): void {
   const airport = useAirport(useFavorites().find(({ icao }) => icao !== null)?.icao);
   const { metar } = useStationObservation(airport);
   const trip = useTripSubject();
-  const settings = [useWeatherSource().sample, useAppearance().nightMode, useUnits().reportWind];
+  const settings = [useWeatherSource().sample, useAppearance().nightMode, useChosenUnits().reportWind];
   const content = airport === undefined ? null : JSON.stringify([airport?.ident, metar?.raw, trip, settings]);
 
   const publish = useEffectEvent(() => {

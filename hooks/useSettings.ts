@@ -8,7 +8,7 @@ import { useSingleton } from "./useRecords";
 export const changeUnits = units.change;
 export const changeAppearance = appearance.change;
 
-export function useUnits(): Units {
+export function useChosenUnits(): Units {
   return useSingleton(units);
 }
 

@@ -13,7 +13,7 @@ import { variationDeg } from "@/engine/navigation/variation";
 import { useFocusAirport } from "@/hooks/useFocusPlace";
 import { useForm } from "@/hooks/useForm";
 import { useNow } from "@/hooks/useNow";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { useStationObservation } from "@/hooks/useStation";
 import { crosswindForm, VARIABLE } from "@/schemas/forms/calculators";
 import { SPEED_UNITS } from "@/utils/unitText";
@@ -28,7 +28,7 @@ export default function CrosswindScreen(): ReactElement {
   const airport = useFocusAirport();
   const observation = useStationObservation(airport);
   const { metar } = observation;
-  const { label: unit, perKt } = SPEED_UNITS[useUnits().reportWind];
+  const { label: unit, perKt } = SPEED_UNITS[useChosenUnits().reportWind];
   const [chosenNorth, setNorth] = useState<North>();
   const [chosenEndId, setEndId] = useState<string>();
   const nowMs = useNow();

@@ -10,7 +10,7 @@ import { numberText } from "@/engine/core/wording";
 import { densityAltitude } from "@/engine/performance/densityAltitude";
 import { useFocusAirport } from "@/hooks/useFocusPlace";
 import { useForm } from "@/hooks/useForm";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { useStationObservation } from "@/hooks/useStation";
 import { densityAltitudeForms } from "@/schemas/forms/calculators";
 
@@ -31,7 +31,7 @@ function densityAnswer(field: Parameters<typeof densityAltitude>[0], stale: bool
 export default function DensityAltitudeScreen(): ReactElement {
   const airport = useFocusAirport();
   const observation = useStationObservation(airport);
-  const { pressure } = useUnits();
+  const { pressure } = useChosenUnits();
   const { unit, look, toCelsius, toText } = useTemperatureField();
   const settingInHg = observation.metar?.altimeterInHg;
   const filled = {

@@ -3,7 +3,7 @@ import { Page } from "@/components/common/Page";
 import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import { ValuePicker } from "@/components/ui/ValuePicker";
-import { changeUnits, useUnits } from "@/hooks/useSettings";
+import { changeUnits, useChosenUnits } from "@/hooks/useSettings";
 
 const TEMPERATURES = [
   { value: "C", title: "Celsius" },
@@ -28,7 +28,7 @@ const SETTINGS = [
 ] as const;
 
 export default function UnitsScreen(): ReactElement {
-  const units = useUnits();
+  const units = useChosenUnits();
   return (
     <Page title="Units">
       {SETTINGS.map(({ name, caption, options }) => (

@@ -1,7 +1,7 @@
 import type { FieldLook } from "@/components/common/FieldPairs";
 import type { Units } from "@/engine/core/records";
 import { celsiusToFahrenheit, fahrenheitToCelsius } from "@/engine/core/units";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 
 interface TemperatureField {
   unit: Units["reportTemperature"];
@@ -13,7 +13,7 @@ interface TemperatureField {
 
 /** A temperature typed in the pilot's own unit. Name the form's draft after `unit`, so that 86 °F never becomes 86 °C. */
 export function useTemperatureField(): TemperatureField {
-  const unit = useUnits().reportTemperature;
+  const unit = useChosenUnits().reportTemperature;
   return {
     unit,
     look: { caption: "Temperature", unit: `°${unit}`, keypad: "figures" },

@@ -5,7 +5,7 @@ import { Press } from "@/components/ui/Press";
 import { Type } from "@/components/ui/Type";
 import type { Airport } from "@/engine/core/airports";
 import { useNow } from "@/hooks/useNow";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { useStationObservation } from "@/hooks/useStation";
 import { feedProblemText } from "@/utils/feedText";
 import {
@@ -21,7 +21,7 @@ import { joinReadings, pressureText } from "@/utils/unitText";
 
 export function DestinationWeather({ airport }: { airport: Airport }): ReactElement {
   const { metar, metarFeed, stale } = useStationObservation(airport);
-  const units = useUnits();
+  const units = useChosenUnits();
   const nowMs = useNow();
   if (!metar) {
     const problem = metarFeed.data ? "It has no METAR." : feedProblemText(metarFeed, "the METAR");

@@ -7,7 +7,7 @@ import type { Forecast } from "@/engine/core/forecast";
 import { DASH } from "@/engine/core/wording";
 import { tenDays, type OutlookDay } from "@/engine/weather/everyday/tenDays";
 import { useNow } from "@/hooks/useNow";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { weekdayText } from "@/utils/localTime";
 import { joinReadings, speedText, temperatureText } from "@/utils/unitText";
 import { localDateOf, percentText } from "./forecastText";
@@ -21,7 +21,7 @@ function DayRow({
   day: OutlookDay;
   today: boolean;
 }): ReactElement {
-  const { forecastTemperature, forecastWind } = useUnits();
+  const { forecastTemperature, forecastWind } = useChosenUnits();
   const lead = today ? "Today" : weekdayText(Date.parse(date), "UTC");
   if (!forecast) return <ListRow lead={lead} title={DASH} />;
   const { summary, nightSummary, highC, lowC, precipitationPercent, windKt } = forecast;

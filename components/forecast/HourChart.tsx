@@ -3,7 +3,7 @@ import { LineChart } from "@/components/charts/LineChart";
 import { Section } from "@/components/ui/Section";
 import type { ForecastHour } from "@/engine/core/forecast";
 import { HOUR_MS } from "@/engine/core/time";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { clockText, weekdayText } from "@/utils/localTime";
 import { temperatureText } from "@/utils/unitText";
 import { evenTimesMs } from "./forecastText";
@@ -20,7 +20,7 @@ function peakOf(
 }
 
 export function HourChart({ hours, timeZone }: { hours: ForecastHour[]; timeZone: string }): ReactElement {
-  const { forecastTemperature } = useUnits();
+  const { forecastTemperature } = useChosenUnits();
   const degrees = (tempC: number | null): string => temperatureText(tempC, forecastTemperature);
   const dayAndHour = (timeMs: number): string =>
     `${weekdayText(timeMs, timeZone)} ${clockText(timeMs, timeZone)}`;

@@ -9,7 +9,7 @@ import { HOUR_MS } from "@/engine/core/time";
 import { DASH } from "@/engine/core/wording";
 import { comingHours, isSunDown } from "@/engine/weather/everyday/present";
 import { useNow } from "@/hooks/useNow";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { clockText, dayText, zoneText } from "@/utils/localTime";
 import { joinReadings, temperatureText } from "@/utils/unitText";
 import { breezeText, percentText } from "./forecastText";
@@ -35,7 +35,7 @@ const HourRows = memo(function HourRows({
   forecast: Forecast;
   hour: ForecastHour;
 }): ReactElement {
-  const { forecastTemperature, forecastWind } = useUnits();
+  const { forecastTemperature, forecastWind } = useChosenUnits();
   const { timeZone } = forecast;
   const startMs = Date.parse(hour.time);
   const clock = clockText(startMs, timeZone);

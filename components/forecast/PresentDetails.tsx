@@ -9,7 +9,7 @@ import { minutesSince } from "@/engine/core/time";
 import { DASH, durationText, numberText } from "@/engine/core/wording";
 import { presentWeather, pressureTrend } from "@/engine/weather/everyday/present";
 import { useNow } from "@/hooks/useNow";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { clockText, wallClock } from "@/utils/localTime";
 import { pressureText } from "@/utils/unitText";
 import { breezeText, evenTimesMs, localDateOf, percentText } from "./forecastText";
@@ -46,7 +46,7 @@ function UvReading({ forecast: { parts, timeZone } }: { forecast: Forecast }): R
 }
 
 function Pressure({ forecast: { parts, timeZone } }: { forecast: Forecast }): ReactElement {
-  const unit = useUnits().pressure;
+  const unit = useChosenUnits().pressure;
   const pressures = parts.observed.data?.pressures ?? [];
   const [first, last] = [pressures[0], pressures.at(-1)];
   if (!first || !last) return <Reading caption="Pressure" value={DASH} />;
@@ -72,7 +72,7 @@ function Pressure({ forecast: { parts, timeZone } }: { forecast: Forecast }): Re
 
 export function PresentDetails({ forecast }: { forecast: Forecast }): ReactElement {
   const { parts, timeZone } = forecast;
-  const { forecastWind } = useUnits();
+  const { forecastWind } = useChosenUnits();
   const present = presentWeather(parts, useNow());
   const air = parts.airQuality.data;
   return (

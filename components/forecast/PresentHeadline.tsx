@@ -5,14 +5,14 @@ import type { Forecast } from "@/engine/core/forecast";
 import { feelsLikeC, isSunDown, presentWeather } from "@/engine/weather/everyday/present";
 import { tenDays } from "@/engine/weather/everyday/tenDays";
 import { useNow } from "@/hooks/useNow";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { temperatureText } from "@/utils/unitText";
 import { localDateOf } from "./forecastText";
 import { summaryIcon } from "./summaryIcon";
 
 export function PresentHeadline({ forecast }: { forecast: Forecast }): ReactElement {
   const nowMs = useNow();
-  const { forecastTemperature } = useUnits();
+  const { forecastTemperature } = useChosenUnits();
   const degrees = (tempC: number | null | undefined): string =>
     temperatureText(tempC ?? null, forecastTemperature);
   const present = presentWeather(forecast.parts, nowMs);

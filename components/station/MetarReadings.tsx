@@ -5,7 +5,7 @@ import { Column, Row } from "@/components/ui/Row";
 import type { Metar } from "@/engine/core/reports";
 import { DASH, directionText } from "@/engine/core/wording";
 import { useNow } from "@/hooks/useNow";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import {
   ceilingText,
   metarLabel,
@@ -20,7 +20,7 @@ import { RawReport } from "./RawReport";
 
 export function MetarReadings({ metar }: { metar: Metar }): ReactElement {
   const nowMs = useNow();
-  const units = useUnits();
+  const units = useChosenUnits();
   const { gustKt, windRangeDeg, windShear, tempC, dewpointC } = metar;
   const degrees = (valueC: number | null): string =>
     valueC === null ? DASH : temperatureText(valueC, units.reportTemperature) + units.reportTemperature;

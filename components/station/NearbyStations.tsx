@@ -6,7 +6,7 @@ import { Message } from "@/components/ui/Message";
 import type { Airport } from "@/engine/core/airports";
 import type { Position } from "@/engine/core/geometry";
 import { useNow } from "@/hooks/useNow";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { NEARBY_STATION_NM, useNearbyStations, type NearbyStation } from "@/hooks/useStation";
 import { offsetText } from "@/utils/hazardText";
 import { conditionsText, metarLabel, observedText, weatherText } from "@/utils/reportText";
@@ -16,7 +16,7 @@ const NONE_NEAR = `No airport within ${NEARBY_STATION_NM} NM is reporting its we
 
 function StationRow({ station }: { station: NearbyStation }): ReactElement {
   const nowMs = useNow();
-  const { reportWind } = useUnits();
+  const { reportWind } = useChosenUnits();
   const { ident, name } = station.airport;
   const { word, tone } = metarLabel(station, nowMs);
   return (

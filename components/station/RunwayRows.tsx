@@ -5,13 +5,13 @@ import { Section } from "@/components/ui/Section";
 import type { Runway } from "@/engine/core/airports";
 import { directionText } from "@/engine/core/wording";
 import type { RunwayConditions } from "@/hooks/useRunwayConditions";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { acrossText, alongText, gustText, runwayFactsText } from "@/utils/runwayText";
 import { joinReadings, speedText } from "@/utils/unitText";
 
 /** The favored runway, or why there is none. */
 export function RunwayHeadline({ winds, stale, allClosed }: RunwayConditions): ReactElement {
-  const unit = useUnits().reportWind;
+  const unit = useChosenUnits().reportWind;
   if (allClosed)
     return <Headline size="figure" value="Closed" tone="bad" lines={["By NOTAM, at this time"]} />;
   if (!winds) return <Headline size="figure" value="Wind Unknown" tone="muted" />;
@@ -52,7 +52,7 @@ export function RunwayRows({
   runway: Runway;
   conditions: RunwayConditions;
 }): ReactElement {
-  const unit = useUnits().reportWind;
+  const unit = useChosenUnits().reportWind;
   const { winds, closedEnds, stale } = conditions;
   return (
     <Section

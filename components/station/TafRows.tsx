@@ -7,7 +7,7 @@ import type { Taf, TafPeriod } from "@/engine/core/reports";
 import { zuluText } from "@/engine/core/wording";
 import { isNight } from "@/engine/navigation/sun";
 import { useNow } from "@/hooks/useNow";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 
 import { categoryLabel, conditionsText, summaryText } from "@/utils/reportText";
 import { changeWords, periodsAhead, periodTimesText, tafLines } from "@/utils/tafText";
@@ -16,7 +16,7 @@ import { RawReport } from "./RawReport";
 
 function PeriodRow({ period, airport }: { period: TafPeriod; airport: Airport }): ReactElement {
   const nowMs = useNow();
-  const { reportWind } = useUnits();
+  const { reportWind } = useChosenUnits();
 
   const fromMs = Date.parse(period.from);
   const { word, tone } = categoryLabel(period);

@@ -7,7 +7,7 @@ import { DASH } from "@/engine/core/wording";
 import { useAirport } from "@/hooks/useAirports";
 import { useFavorites } from "@/hooks/useFavorites";
 import { useNow } from "@/hooks/useNow";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { useStationObservation } from "@/hooks/useStation";
 import { RULE_WIDTH, SPACE } from "@/theme/sizes";
 import { usePalette } from "@/theme/usePalette";
@@ -17,7 +17,7 @@ import { metarLabel, observedText, windText } from "@/utils/reportText";
 function FavoriteTile({ favorite, onPress }: { favorite: Favorite; onPress(): void }): ReactElement {
   const { metar, metarFeed } = useStationObservation(useAirport(favorite.icao));
   const nowMs = useNow();
-  const { reportWind } = useUnits();
+  const { reportWind } = useChosenUnits();
   const { ink } = usePalette();
   const title = favorite.icao ?? favorite.name;
   const { word, tone } = metar

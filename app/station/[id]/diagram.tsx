@@ -11,7 +11,7 @@ import { runwayOutlines } from "@/engine/airports/runwayLayout";
 import type { Airport } from "@/engine/core/airports";
 import { useNow } from "@/hooks/useNow";
 import { useRunwayConditions } from "@/hooks/useRunwayConditions";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { feedAgeText, feedProblemText, isOldCopy } from "@/utils/feedText";
 import { observedText, windText } from "@/utils/reportText";
 import { spoken } from "@/utils/speech";
@@ -19,7 +19,7 @@ import { joinReadings } from "@/utils/unitText";
 
 function Diagram({ airport }: { airport: Airport }): ReactElement {
   const nowMs = useNow();
-  const { reportWind } = useUnits();
+  const { reportWind } = useChosenUnits();
   const conditions = useRunwayConditions(airport);
   const { metar, metarFeed, stale, winds, closedEnds, otherClosures, notamFeed } = conditions;
   const outlines = runwayOutlines(airport);

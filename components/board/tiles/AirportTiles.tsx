@@ -9,7 +9,7 @@ import { isClosure, orderNotams } from "@/engine/weather/notam";
 import { useFocusAirport } from "@/hooks/useFocusPlace";
 import { useNow } from "@/hooks/useNow";
 import { useRunwayConditions } from "@/hooks/useRunwayConditions";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { useNotams, useStationObservation } from "@/hooks/useStation";
 import { isOldCopy } from "@/utils/feedText";
 import { categoryLabel, conditionsText, summaryText, windText } from "@/utils/reportText";
@@ -47,7 +47,7 @@ function useMetarFace(airport: Airport, read: (metar: Metar) => Face): Face {
 }
 
 export function StationTile({ airport, ...tile }: AtAirport): ReactElement {
-  const units = useUnits();
+  const units = useChosenUnits();
   const face = useMetarFace(airport, (metar) => {
     const { word, tone } = categoryLabel(metar);
     const air = joinReadings(
@@ -81,7 +81,7 @@ export function DensityAltitudeTile({ airport, ...tile }: AtAirport): ReactEleme
 /** The favored runway and its worst crosswind, with either as the large value. */
 function useRunwayFace(airport: Airport, lead: "runway" | "crosswind"): Face {
   const { winds, allClosed, otherClosures, notamFeed } = useRunwayConditions(airport);
-  const { reportWind } = useUnits();
+  const { reportWind } = useChosenUnits();
   const unchecked = isOldCopy(notamFeed, useNow()) || !notamFeed.data;
   return useMetarFace(airport, () => {
     if (allClosed) return { value: "Closed", tone: "bad", lines: ["See the NOTAMs"] };

@@ -6,7 +6,7 @@ import { DASH, directionText, numberText } from "@/engine/core/wording";
 import { isStale } from "@/engine/weather/staleness";
 import { useFocusPlace } from "@/hooks/useFocusPlace";
 import { useNow } from "@/hooks/useNow";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { NEARBY_STATION_NM, useNearbyStations } from "@/hooks/useStation";
 import { useWindsAloft } from "@/hooks/useWindsAloft";
 import { speedText } from "@/utils/unitText";
@@ -15,7 +15,7 @@ import { feedFace, NO_AIRPORT } from "./faces";
 const LOWEST_CRUISE_AGL_FT = 2_500;
 
 export function WindsAloftTile(tile: TileProps): ReactElement {
-  const { reportWind } = useUnits();
+  const { reportWind } = useChosenUnits();
   const face = feedFace(useWindsAloft(useFocusPlace()), useNow(), ({ times, groundFt }) => {
     const levels = times[0]!.levels.filter(({ heightFt }) => heightFt >= groundFt + LOWEST_CRUISE_AGL_FT);
     const [lowest] = levels;

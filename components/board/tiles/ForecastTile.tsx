@@ -10,7 +10,7 @@ import { tenDays } from "@/engine/weather/everyday/tenDays";
 import { useFocusPlace } from "@/hooks/useFocusPlace";
 import { useForecast } from "@/hooks/useForecast";
 import { useNow } from "@/hooks/useNow";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { joinReadings, temperatureText } from "@/utils/unitText";
 import { feedFace, missingFace } from "./faces";
 
@@ -18,7 +18,7 @@ export function ForecastTile(tile: TileProps): ReactElement {
   const place = useFocusPlace();
   const feed = useForecast(place);
   const nowMs = useNow();
-  const { forecastTemperature } = useUnits();
+  const { forecastTemperature } = useChosenUnits();
   const degrees = (tempC: number | null | undefined): string =>
     temperatureText(tempC ?? null, forecastTemperature);
 

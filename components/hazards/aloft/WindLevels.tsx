@@ -7,7 +7,7 @@ import { ValuePicker } from "@/components/ui/ValuePicker";
 import type { AirColumn, PressureLevel } from "@/engine/core/models";
 import { numberText, zuluText } from "@/engine/core/wording";
 import { useNow } from "@/hooks/useNow";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { zuluDayText } from "@/utils/hazardText";
 import { weekdayText } from "@/utils/localTime";
 import { windText } from "@/utils/reportText";
@@ -20,7 +20,7 @@ const CRUISE_ABOVE_GROUND_FT = 3000;
 
 export function WindLevels({ column: { times, groundFt, runAt } }: { column: AirColumn }): ReactElement {
   const nowMs = useNow();
-  const { reportWind, reportTemperature } = useUnits();
+  const { reportWind, reportTemperature } = useChosenUnits();
   const [chosenHpa, setChosenHpa] = useState<number>();
   const [present, ...later] = times;
   const levels = present!.levels.filter(({ heightFt }) => heightFt > groundFt);

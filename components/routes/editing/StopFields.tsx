@@ -8,7 +8,7 @@ import { celsiusToFahrenheit, fahrenheitToCelsius } from "@/engine/core/units";
 import { loadsOnArrival } from "@/engine/navigation/routes/editing";
 import { pickPlace } from "@/hooks/pickPlace";
 import { useAircraft } from "@/hooks/useAircraft";
-import { useUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/useSettings";
 import { routeFields } from "@/schemas/forms/route";
 import { LoadFields, withLoad } from "./LoadFields";
 import { SavedField } from "./SavedField";
@@ -68,7 +68,7 @@ export function TurnaroundFields({ route, index, point, onChange }: PointFieldsP
 }
 
 export function TemperatureField({ point: { tempC }, onChange }: PointFieldsProps): ReactElement {
-  const unit = useUnits().reportTemperature;
+  const unit = useChosenUnits().reportTemperature;
   return (
     <SavedField
       caption="Forecast Temperature"
