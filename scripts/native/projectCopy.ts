@@ -21,9 +21,8 @@ export function copyProject(folder: string): void {
 export function adaptForTv(folder: string): void {
   const file = path.join(folder, "package.json");
   const manifest = JSON.parse(readFileSync(file, "utf8"));
-  const jestPreset = { "@react-native/jest-preset": manifest.dependencies["react-native"] };
-  manifest.dependencies["react-native"] = TV_REACT_NATIVE;
-  manifest.devDependencies = { ...manifest.devDependencies, ...jestPreset };
+  const jestPreset = { "@react-native/jest-preset": manifest.devDependencies["react-native"] };
+  manifest.devDependencies = { ...manifest.devDependencies, ...jestPreset, "react-native": TV_REACT_NATIVE };
   manifest.overrides = { ...manifest.overrides, ...jestPreset, "react-native": "$react-native" };
   manifest.expo = { autolinking: { exclude: [...ABSENT_ON_TV, "widget-alarm"] } };
   writeFileSync(file, JSON.stringify(manifest, null, 2));

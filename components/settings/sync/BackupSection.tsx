@@ -9,7 +9,7 @@ import { backupText, bringBack, restoreBackup, type Restored } from "@/hooks/use
 const MAX_BACKUP_MB = 64;
 
 const REFUSALS = {
-  damaged: "This is not a backup from this app, or it is cut short. Nothing was changed.",
+  damaged: "This is not a backup from this app, or it is damaged or cut short. Nothing was changed.",
   newer: "This backup is from a newer version. Update the app, then restore it. Nothing was changed.",
 };
 
