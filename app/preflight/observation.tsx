@@ -1,16 +1,16 @@
-import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import type { InferType } from "yup";
 import { FormActions } from "@/components/common/FormActions";
 import { goBack, Page } from "@/components/common/Page";
+import { PlaceRow } from "@/components/common/PlaceRow";
 import { Field } from "@/components/ui/Field";
-import { Message } from "@/components/ui/Message";
 import { Column, Row } from "@/components/ui/Row";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
 import { MINUTE_MS, toIso } from "@/engine/core/time";
 import { ageText } from "@/engine/core/wording";
+import { useFocusAirport } from "@/hooks/useFocusPlace";
 import { useForm } from "@/hooks/useForm";
 import { useNow, weatherNowMs } from "@/hooks/useNow";
 import { removeObservation, saveObservation, useObservation } from "@/hooks/usePilotChecks";
@@ -27,7 +27,7 @@ const BLANK = {
 };
 
 export default function ObservationScreen(): ReactElement {
-  const { ident = "" } = useLocalSearchParams<{ ident?: string }>();
+  const ident = useFocusAirport()?.ident ?? "";
   const nowMs = useNow();
   const earlier = useObservation(ident);
   const form = useForm(`observation/${ident}`, observationForm, BLANK);
@@ -56,13 +56,17 @@ export default function ObservationScreen(): ReactElement {
   if (!ident) {
     return (
       <Page title="Your Observation">
-        <Message text="Open this page from a Go/No-Go finding that lacks a report." />
+        <PlaceRow airportsOnly />
       </Page>
     );
   }
   return (
     <Page title={`Your Observation at ${ident}`}>
-      <Type>What you saw or heard at the field. Leave blank what you do not know.</Type>
+      <PlaceRow airportsOnly />
+      <Type>
+        What you saw or heard at the field, which counts where it has no report. Leave blank what you do not
+        know.
+      </Type>
       <Row>
         <Column>
           <Field

@@ -30,7 +30,7 @@ function SavedRoute({ route: { id, name, waypoints, aircraftId } }: { route: Sav
   const figures =
     legs > 0 ? [`${numberText(routeLengthNm(waypoints))} NM`, countText(legs, "leg")] : ["Local flight"];
   const showPoints =
-    name.replace(" to ", " ") !== points && waypoints.length <= MOST_POINTS_LISTED && legs > 0;
+    (name.replace(" to ", " ") || points) !== points && waypoints.length <= MOST_POINTS_LISTED && legs > 0;
   return (
     <ListRow
       title={name || points}

@@ -125,3 +125,13 @@ test.describe("on a recorded hour", () => {
     await expect(page.getByText("Sample weather, not for flight")).toBeVisible();
   });
 });
+
+test("the pilot's own observation counts where a field has no report", async ({ page, weather }) => {
+  Object.assign(weather, { blank: true });
+  await openTrip(page, "KAMW");
+  await expect(verdict(page, "Caution")).toContainText("missing ceiling");
+  await button(page, "Enter What You See at KAMW").click();
+  await field(page, /^Ceiling/).fill("900");
+  await button(page, "Save").click();
+  await expect(verdict(page, "No-Go")).toContainText("Ceiling 900 ft");
+});
