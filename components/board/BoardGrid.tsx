@@ -14,7 +14,7 @@ import {
 } from "./tiles/AirportTiles";
 import { NearbyTile, WindsAloftTile } from "./tiles/AreaTiles";
 import { ForecastTile } from "./tiles/ForecastTile";
-import { AdvisorTile, GoNoGoTile } from "./tiles/TripTiles";
+import { AdvisorTile, GoNoGoTile, ImsafeTile } from "./tiles/TripTiles";
 import { TOOLS, type ToolId } from "./tools";
 import { tileFrame, useGrid } from "./useBoard";
 import { ADD_A_PLACE, addPlace, useOpenTool } from "./useOpenTool";
@@ -22,6 +22,7 @@ import { ADD_A_PLACE, addPlace, useOpenTool } from "./useOpenTool";
 const LIVE_TILES: Partial<Record<ToolId, ComponentType<TileProps>>> = {
   "go-no-go": GoNoGoTile,
   advisor: AdvisorTile,
+  imsafe: ImsafeTile,
   station: atFocusAirport(StationTile),
   diagram: atFocusAirport(RunwayTile),
   crosswind: atFocusAirport(CrosswindTile),

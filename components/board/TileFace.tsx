@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Press } from "@/components/ui/Press";
 import { Type } from "@/components/ui/Type";
@@ -40,11 +40,22 @@ const LETTER_WIDTHS: [TypeSize, number][] = [
   ["row", 0],
 ];
 
-function valueSize({ value = "", icon }: Face, { size, frame }: TileProps): TypeSize {
-  const room = frame.width - 2 * TILE_PADDING - (icon ? 44 : 0);
+const TEXT_LETTER_WIDTHS = { caption: 7.2, body: 9 };
+
+function valueSize({ value = "", icon }: Face, size: TileSize, width: number): TypeSize {
+  const room = width - (icon ? 44 : 0);
   return LETTER_WIDTHS.slice(size === "2x2" ? 0 : 1).find(
     ([, letterWidth]) => value.length * letterWidth <= room,
   )![0];
+}
+
+const rowsOf = (text: string, letterWidth: number, width: number): number =>
+  Math.ceil((text.length * letterWidth) / width);
+
+/** The leading lines that fit whole. Half a line could say the opposite of the whole. */
+function linesThatFit(lines: string[], rows: number, letterWidth: number, width: number): string[] {
+  let rowsLeft = rows;
+  return lines.filter((line) => (rowsLeft -= rowsOf(line, letterWidth, width)) >= 0);
 }
 
 /** A small caption over a large value, in a thin square outline. */
@@ -57,6 +68,11 @@ export function TileFace({ tile, ...face }: Face & { tile: TileProps }): ReactEl
   const narrow = size === "1x1";
   const caption = narrow ? tool.title : joinReadings(tool.title, subject);
   const footing = status && joinReadings(status.text, narrow && subject);
+  const width = (frame.width - 2 * TILE_PADDING) / Math.max(1, useWindowDimensions().fontScale);
+  const lineSize = large ? "body" : "caption";
+  const captionRows = [caption, footing ?? ""].map((text) => rowsOf(text, TEXT_LETTER_WIDTHS.caption, width));
+  const rowsLeft = (large ? 8 : 4) - captionRows[0]! - captionRows[1]!;
+  const shownLines = linesThatFit(lines, rowsLeft, TEXT_LETTER_WIDTHS[lineSize], width);
   const said = [tool.title, subject, value, ...lines, status?.text].filter(Boolean).join(", ");
   return (
     <Press
@@ -65,24 +81,22 @@ export function TileFace({ tile, ...face }: Face & { tile: TileProps }): ReactEl
       onLongPress={onLongPress}
       style={[styles.tile, frame, { borderColor: muted }]}
     >
-      <Type size="caption" numberOfLines={1} style={styles.whole}>
+      <Type size="caption" style={styles.whole}>
         {caption}
       </Type>
       <View style={large ? styles.middle : styles.top}>
         <View style={styles.reading}>
           {value === undefined ? <Icon name={tool.icon} size={large ? "headline" : "tab"} /> : icon}
           {value === undefined ? null : (
-            <Type size={valueSize(face, tile)} tone={tone} numberOfLines={1}>
+            <Type size={valueSize(face, size, width)} tone={tone} numberOfLines={2}>
               {value}
             </Type>
           )}
         </View>
-        <Type size={large ? "body" : "caption"} numberOfLines={large ? 6 : footing ? 2 : 3}>
-          {lines.join("\n")}
-        </Type>
+        <Type size={lineSize}>{shownLines.join("\n")}</Type>
       </View>
       {footing ? (
-        <Type size="caption" tone={status.tone} numberOfLines={1} style={styles.whole}>
+        <Type size="caption" tone={status.tone} style={styles.whole}>
           {footing}
         </Type>
       ) : null}

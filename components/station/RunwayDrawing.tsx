@@ -11,6 +11,7 @@ const HALF_SIDE = 165;
 /** The runways stay inside this circle. Their numbers and the wind arrow take the ring outside it. */
 const FIELD_RADIUS = 112;
 const LABEL_GAP = 14;
+const LABEL_SIZE = { width: 26, height: 13 };
 const CLOSED_MARK = "M-7 -7L7 7M7 -7L-7 7";
 const WIND_ARROW = `M0 ${-HALF_SIDE + 2}v26m-7 -9l7 9l7 -9`;
 const NORTH_MARK = `M${-HALF_SIDE + 8} ${-HALF_SIDE + 20}v-18m-4 6l4 -6l4 6`;
@@ -74,29 +75,42 @@ function Strip({ ends, from, to, width, favored, closedEnds }: StripProps & { wi
   );
 }
 
-/** Each on a patch of background, since it may fall on another runway. */
-function EndNumbers({ ends, from, to, favored, closedEnds }: StripProps): ReactElement[] {
-  const { ink, good, bad, background } = usePalette();
-  const beyond = LABEL_GAP / Math.hypot(to.x - from.x, to.y - from.y);
-  return ends.map((end, index) => {
-    const share = index ? 1 + beyond : -beyond;
-    return (
-      <G
-        key={end.id}
-        transform={`translate(${from.x + (to.x - from.x) * share} ${from.y + (to.y - from.y) * share})`}
-      >
-        <Circle r={LETTERING.fontSize * 0.7} fill={background} />
-        <SvgText
-          {...LETTERING}
-          y={LETTERING.fontSize / 3}
-          fill={closedEnds.includes(end) ? bad : end === favored ? good : ink}
-          textDecoration={end === favored ? "underline" : "none"}
-        >
-          {end.id}
-        </SvgText>
-      </G>
+/** Each number lies beyond its threshold, and further out where a parallel runway's is in the way. */
+function placeNumbers(strips: StripProps[]): (Point & { end: RunwayEnd })[] {
+  const placed: (Point & { end: RunwayEnd })[] = [];
+  const isTaken = ({ x, y }: Point): boolean =>
+    placed.some(
+      (other) => Math.abs(other.x - x) < LABEL_SIZE.width && Math.abs(other.y - y) < LABEL_SIZE.height,
     );
-  });
+  for (const { ends, from, to } of strips) {
+    ends.forEach((end, index) => {
+      const spots = [1, 2, 3].map((gaps) => {
+        const beyond = (gaps * LABEL_GAP) / Math.hypot(to.x - from.x, to.y - from.y);
+        const share = index ? 1 + beyond : -beyond;
+        return { end, x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+      });
+      placed.push(spots.find((spot) => !isTaken(spot)) ?? spots[0]!);
+    });
+  }
+  return placed;
+}
+
+/** Each on a patch of background, since it may fall on another runway. */
+function EndNumbers({ strips, favored, closedEnds }: Marks & { strips: StripProps[] }): ReactElement[] {
+  const { ink, good, bad, background } = usePalette();
+  return placeNumbers(strips).map(({ end, x, y }, index) => (
+    <G key={index} transform={`translate(${x} ${y})`}>
+      <Circle r={LETTERING.fontSize * 0.55} fill={background} />
+      <SvgText
+        {...LETTERING}
+        y={LETTERING.fontSize / 3}
+        fill={closedEnds.includes(end) ? bad : end === favored ? good : ink}
+        textDecoration={end === favored ? "underline" : "none"}
+      >
+        {end.id}
+      </SvgText>
+    </G>
+  ));
 }
 
 interface RunwayDrawingProps extends Marks {
@@ -134,9 +148,7 @@ export function RunwayDrawing({
         {strips.map((strip, index) => (
           <Strip key={index} {...strip} width={strips.length > 3 ? 4 : 8} />
         ))}
-        {strips.map((strip, index) => (
-          <EndNumbers key={index} {...strip} />
-        ))}
+        <EndNumbers strips={strips} {...marks} />
         {windFromDeg === null ? null : (
           <Path
             d={WIND_ARROW}

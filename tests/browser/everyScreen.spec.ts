@@ -40,11 +40,7 @@ function clippedParts(screen) {
     const isClipped = (part) => {
       const box = part.getBoundingClientRect();
       if (box.width === 0 || part.closest('svg, [role="img"], [role="application"]')) return false;
-      // A board tile is a summary: it may end in an ellipsis, and opens its tool for the rest.
-      const { webkitLineClamp, textOverflow } = getComputedStyle(part);
-      const isSummary =
-        location.pathname === "/" && (webkitLineClamp !== "none" || textOverflow === "ellipsis");
-      const isText = part.matches("div") && !isSummary;
+      const isText = part.matches("div");
       if (isText && part.scrollWidth > part.clientWidth + 2) return true;
       if (
         isText &&

@@ -6,6 +6,8 @@ import type { Waypoint } from "@/engine/core/trips";
 import { ageText, countText, DASH, numberText } from "@/engine/core/wording";
 import { routeLengthNm } from "@/engine/navigation/routes/editing";
 import { useFocusPlace } from "@/hooks/useFocusPlace";
+import { useImsafe } from "@/hooks/usePilotChecks";
+import { imsafeSummary } from "@/utils/imsafeText";
 import { useLastTrip } from "@/hooks/useLastTrip";
 import { useNow } from "@/hooks/useNow";
 import { useRoutes } from "@/hooks/useRoutes";
@@ -97,4 +99,9 @@ export function AdvisorTile(tile: TileProps): ReactElement {
       status={{ text: countText(routes.length, "saved route"), tone: "muted" }}
     />
   );
+}
+
+export function ImsafeTile(tile: TileProps): ReactElement {
+  const { text, tone } = imsafeSummary(useImsafe(), useNow());
+  return <TileFace tile={tile} value={text} tone={tone} lines={["Answers last 12 hours"]} />;
 }
