@@ -62,6 +62,8 @@ export async function launchApp(location = "/", seed = () => {}) {
   const { getMockContext } = require("expo-router/build/testing-library/mock-config");
   await require("@/stores/launch").openStores();
   await seed(require("@/stores/records"));
+  // The real backend answers when it will, so updates arrive outside act(), as they do on a phone.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   library.configure({ asyncUtilTimeout: 15_000 });
   const screen = library.render(createElement(ExpoRoot, { context: getMockContext("./app"), location }));
   unmount = async () => screen.unmount();
