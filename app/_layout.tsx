@@ -1,5 +1,5 @@
 import { PublicSans_400Regular } from "@expo-google-fonts/public-sans/400Regular";
-import { useFonts } from "expo-font";
+import { loadAsync, useFonts } from "expo-font";
 import { DarkTheme, Stack, ThemeProvider, type ErrorBoundaryProps } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { lazy, Suspense, useEffect, useMemo, type ReactElement } from "react";
@@ -8,17 +8,22 @@ import { ScreenDistance } from "@/components/common/ScreenDistance";
 import { useArrowKeys } from "@/components/ui/focus/useArrowKeys";
 import { Notices } from "@/components/ui/Notices";
 import { SystemBars } from "@/components/ui/SystemBars";
-import { useLaunch } from "@/hooks/useLaunch";
+import { afterLaunch, useLaunch } from "@/hooks/useLaunch";
 import { useAppearance } from "@/hooks/useSettings";
 import { PALETTES, type PaletteName } from "@/theme/palettes";
 import { FONT_FAMILY } from "@/theme/sizes";
 import { PaletteChoice } from "@/theme/usePalette";
 
-const BackgroundWork = lazy(async () => ({
-  default: (await import("@/components/common/BackgroundWork")).BackgroundWork,
-}));
+const BackgroundWork = lazy(async () => {
+  await afterLaunch();
+  return { default: (await import("@/components/common/BackgroundWork")).BackgroundWork };
+});
+
+const FONTS = { [FONT_FAMILY]: PublicSans_400Regular };
 
 void SplashScreen.preventAutoHideAsync();
+// Asked for now, the font arrives while the first screen is being built. `useFonts` reports a failure.
+loadAsync(FONTS).catch(() => {});
 
 function useChosenPalette(): PaletteName {
   const { nightMode, inverted } = useAppearance();
@@ -35,7 +40,7 @@ export function ErrorBoundary(crash: ErrorBoundaryProps): ReactElement {
 }
 
 export default function RootLayout(): ReactElement | null {
-  const [fontLoaded, fontError] = useFonts({ [FONT_FAMILY]: PublicSans_400Regular });
+  const [fontLoaded, fontError] = useFonts(FONTS);
   const ready = useLaunch() && (fontLoaded || fontError !== null);
   const paletteName = useChosenPalette();
   const { background } = PALETTES[paletteName];

@@ -1,4 +1,4 @@
-import { useIsFocused } from "expo-router";
+import { useNavigation } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 import { useStore } from "zustand";
@@ -14,17 +14,22 @@ const CHECK_EVERY_MS = 2_000;
 export function useFeeds<T>(queries: FeedQuery<T>[]): Feed<T>[] {
   const paths = queries.map(({ path }) => path).join();
   const source = useStore(connection, (state) => sourceName(state) + state.address);
-  const focused = useIsFocused();
+  const navigation = useNavigation();
   const refreshThoseDue = useEffectEvent(() => {
-    if (AppState.currentState !== "background") queries.forEach(refreshIfDue);
+    if (navigation.isFocused() && AppState.currentState !== "background") queries.forEach(refreshIfDue);
   });
 
+  // Focus is listened for and not rendered, so that leaving a screen does not draw it again.
   useEffect(() => {
-    if (!focused || !paths) return;
+    if (!paths) return;
     refreshThoseDue();
     const timer = setInterval(refreshThoseDue, CHECK_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [focused, paths, source]);
+    const stopListening = navigation.addListener("focus", () => refreshThoseDue());
+    return () => {
+      clearInterval(timer);
+      stopListening();
+    };
+  }, [navigation, paths, source]);
 
   return useStore(
     heldFeeds,

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createAirportIndex } from "@/engine/airports/airportIndex";
 import type { AirportPack } from "@/engine/airports/airportPack";
+import { readAirportPack } from "@/services/airportPacks";
 
 const RETRY_MS = 5_000;
 
@@ -27,15 +28,17 @@ export function lazyPack<T>(read: () => Promise<T>): LazyPack<T> {
   return { store, load };
 }
 
-const readUsPublic = (): Promise<{ default: AirportPack }> => import("@/assets/data/usPublicAirports.json");
+/** Read once, so that an airport is the same object in both indexes. */
+let usPublic: AirportPack | undefined;
 
-export const publicAirports = lazyPack(async () => createAirportIndex((await readUsPublic()).default));
+async function readUsPublic(): Promise<AirportPack> {
+  const pack = usPublic ?? (await readAirportPack("usPublic"));
+  return (usPublic ??= pack);
+}
+
+export const publicAirports = lazyPack(async () => createAirportIndex(await readUsPublic()));
 
 export const allAirports = lazyPack(async () => {
-  const packs = await Promise.all([
-    readUsPublic(),
-    import("@/assets/data/usPrivateAirports.json"),
-    import("@/assets/data/worldAirports.json"),
-  ]);
-  return createAirportIndex(...packs.map((pack) => pack.default));
+  const packs = await Promise.all([readUsPublic(), readAirportPack("usPrivate"), readAirportPack("world")]);
+  return createAirportIndex(...packs);
 });

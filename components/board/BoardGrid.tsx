@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useFocusPlace } from "@/hooks/useFocusPlace";
+import { useIsSettled } from "@/hooks/useLaunch";
 import { TileFace, type TileProps } from "./TileFace";
 import { DashboardTile, LogbookTile } from "./tiles/FlyingTiles";
 import { AdvisoriesTile, PirepsTile, WarningsTile } from "./tiles/HazardTiles";
@@ -42,9 +43,11 @@ export function BoardGrid({ onEdit }: { onEdit(): void }): ReactElement {
   const grid = useGrid();
   const place = useFocusPlace();
   const openTool = useOpenTool();
+  const { height } = useWindowDimensions();
+  const tiles = useIsSettled() ? grid.tiles : grid.tiles.filter(({ row }) => row * grid.rowStep < height);
   return (
     <View style={{ height: grid.height }}>
-      {grid.tiles.map((placed) => {
+      {tiles.map((placed) => {
         const { toolId, size } = placed;
         const tile = {
           tool: TOOLS[toolId],

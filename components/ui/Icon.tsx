@@ -1,12 +1,16 @@
-import MaterialIcons from "@expo/vector-icons/MaterialIcons";
-import type { ComponentProps, ReactElement } from "react";
+import createIconSet from "@expo/vector-icons/createIconSet";
+import materialFont from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/theme/palettes";
 import { ICON_SIZES } from "@/theme/sizes";
 import { usePalette, usePaletteName } from "@/theme/usePalette";
+import { GLYPHS } from "./glyphs";
 import { Press, type PressProps } from "./Press";
 
-export type IconName = ComponentProps<typeof MaterialIcons>["name"];
+const MaterialIcons = createIconSet(GLYPHS, "material", materialFont);
+
+export type IconName = keyof typeof GLYPHS;
 
 interface IconProps {
   name: IconName;

@@ -13,7 +13,7 @@ const SOURCE_FOLDERS =
   "app assets components engine hooks plugins public schemas services stores theme utils widgets";
 const SOURCE_FILES =
   "app.json babel.config.js metro.config.js package-lock.json scripts/build/webApp.ts scripts/buildServiceWorker.ts tsconfig.json";
-const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|webmanifest)$/;
+const COMPRESSIBLE = /\.(js|css|html|json|pack|svg|ttf|webmanifest)$/;
 /** The last steps up to 11 take many times as long for a few percent. */
 const BROTLI_QUALITY = 9;
 
@@ -45,6 +45,14 @@ async function precompress(path: string): Promise<void> {
   writeFileSync(`${path}.gz`, await promisify(gzip)(plain, { level: 9 }));
 }
 
+export async function precompressAll(webDir: string): Promise<void> {
+  await Promise.all(
+    filesUnder(webDir)
+      .filter((path) => COMPRESSIBLE.test(path))
+      .map(precompress),
+  );
+}
+
 /** Exports the web app, unless it was built from these same sources, and answers with its folder. */
 export async function buildWebApp(): Promise<string> {
   const fingerprint = sourceFingerprint();
@@ -59,11 +67,7 @@ export async function buildWebApp(): Promise<string> {
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
   await buildServiceWorker(WEB_DIR);
-  await Promise.all(
-    filesUnder(WEB_DIR)
-      .filter((path) => COMPRESSIBLE.test(path))
-      .map(precompress),
-  );
+  await precompressAll(WEB_DIR);
   writeFileSync(STAMP, fingerprint);
   return WEB_DIR;
 }

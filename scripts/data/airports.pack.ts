@@ -1,10 +1,17 @@
 import { packAirports } from "@/engine/airports/airportPack";
 import { packNavaids } from "@/engine/airports/navaids";
 import { packSearch } from "@/engine/airports/searchPack";
+import type { Airport } from "@/engine/core/airports";
 import type { PackBuilder } from "./buildPacks";
 import { readFaaAirports } from "./faaAirports";
 import { readOurAirports, usNavaids, worldAirports } from "./ourAirports";
 import { airportEntries, townEntries } from "./searchEntries";
+
+/** The phones bundle the .json, and the web app fetches the .pack. */
+function airportFiles(name: string, airports: Airport[]): Record<string, unknown> {
+  const pack = packAirports(airports);
+  return { [`${name}.json`]: pack, [`${name}.pack`]: pack };
+}
 
 export const build: PackBuilder = async () => {
   const { cycleDate, airports: us } = readFaaAirports();
@@ -13,9 +20,15 @@ export const build: PackBuilder = async () => {
   const world = worldAirports(tables, usIds);
   return {
     "airportDataDate.json": cycleDate,
-    "usPublicAirports.json": packAirports(us.filter(({ publicUse }) => publicUse)),
-    "usPrivateAirports.json": packAirports(us.filter(({ publicUse }) => !publicUse)),
-    "worldAirports.json": packAirports([...world.keys()]),
+    ...airportFiles(
+      "usPublicAirports",
+      us.filter(({ publicUse }) => publicUse),
+    ),
+    ...airportFiles(
+      "usPrivateAirports",
+      us.filter(({ publicUse }) => !publicUse),
+    ),
+    ...airportFiles("worldAirports", [...world.keys()]),
     "placeSearch.json": packSearch([...airportEntries(tables, us, world), ...townEntries(tables)]),
     "navaids.json": packNavaids(usNavaids(tables)),
   };

@@ -7,7 +7,7 @@ import { etag } from "hono/etag";
 import { secureHeaders } from "hono/secure-headers";
 
 const NAMED_BY_CONTENT = /[-.][0-9a-f]{32}[.@]/;
-const FILE_PATH = /\.(js|css|json|map|webmanifest|png|ico|svg|ttf)$/;
+const FILE_PATH = /\.(js|css|json|pack|map|webmanifest|png|ico|svg|ttf)$/;
 
 function inlineScriptHashes(webDir: string): string[] {
   const page = readFileSync(join(webDir, "index.html"), "utf8");

@@ -51,7 +51,7 @@ test.describe("with the service worker", () => {
     rmSync(
       path.join(
         scripts,
-        readdirSync(scripts).find((name) => name.startsWith("units-")),
+        readdirSync(scripts).find((name) => name.startsWith("everyScreen-")),
       ),
     );
     appendFileSync(path.join(webDir, "index.html"), '<meta name="version" content="2">');
@@ -85,7 +85,7 @@ test(
 
 test("a screen that fails to load says what to do", tag, async ({ context }) => {
   const page = await context.newPage();
-  await page.route("**/units-*.js", (route) => route.abort());
+  await page.route("**/everyScreen-*.js", (route) => route.abort());
   await page.goto("/settings/units");
   await expect(page.getByText(/Your saved records are safe/)).toBeVisible();
   await page.getByRole("button", { name: "Restart" }).click();

@@ -1,6 +1,12 @@
 import { readdirSync } from "node:fs";
 
-const airport = (ident, name, lat, lon) => ({ ident, kind: "airport", name, lat, lon });
+const airport = (ident: string, name: string, lat: number, lon: number) => ({
+  ident,
+  kind: "airport",
+  name,
+  lat,
+  lon,
+});
 const WAYPOINTS = [
   airport("KAMW", "Ames Municipal", 41.992, -93.622),
   { ...airport("KALO", "Waterloo Regional", 42.557, -92.4), stop: true },
@@ -79,10 +85,10 @@ export const SWEEP_RECORDS = {
 
 /** A path for each screen in app/, so that a new screen is checked without being listed. */
 export function everyRoute(advisoryId = "ended") {
-  const ids = { station: "KDSM", weather: encodeURIComponent(advisoryId) };
-  return readdirSync("app", { recursive: true })
+  const ids: Record<string, string> = { station: "KDSM", weather: encodeURIComponent(advisoryId) };
+  return readdirSync("app", { recursive: true, encoding: "utf8" })
     .filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx"))
     .map((file) => file.replace(/\(\w+\)\/|\+|\/?(index)?\.tsx$/g, ""))
-    .map((path) => `/${path.replace("[id]", ids[path.split("/")[0]] ?? "sweep")}`)
+    .map((path) => `/${path.replace("[id]", ids[path.split("/")[0]!] ?? "sweep")}`)
     .sort();
 }

@@ -1,0 +1,17 @@
+const LAUNCH_MS = 1_000;
+const LONGEST_WAIT_MS = 200;
+
+export function whenIdle(): Promise<void> {
+  return new Promise((resume) => {
+    // Safari has no idle callback.
+    if (typeof requestIdleCallback === "undefined") setTimeout(resume);
+    else requestIdleCallback(() => resume(), { timeout: LONGEST_WAIT_MS });
+  });
+}
+
+const launched = new Promise((resume) => setTimeout(resume, LAUNCH_MS)).then(whenIdle);
+
+/** Waits until the first screen has had the network and the CPU to itself. */
+export function afterLaunch(): Promise<void> {
+  return launched;
+}
