@@ -44,6 +44,13 @@ export function notCheckedIn({
   const unchosen = legs.some(({ altitudeChosen }) => !altitudeChosen);
   return present([
     "Airspace",
+    "Takeoff and landing distances",
+    movements.some(({ night }) => night) && "Your night currency to carry passengers",
+    movements.some(
+      ({ airport }) =>
+        airport?.runways.length && airport.runways.every(({ surface }) => surface === "unpaved"),
+    ) && "The condition of an unpaved runway",
+    legs.some(({ local }) => local) && "Pilot reports, on a local flight",
     unchosen && "Cruising altitude, oxygen, terrain and cloud at cruise, until you choose an altitude",
     legs.some((leg) => leg.altitudeChosen && leg.from.highestTerrainFt === undefined) &&
       "Terrain, until you enter the highest elevation of each leg",

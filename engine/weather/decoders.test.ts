@@ -118,6 +118,38 @@ describe("TAF", () => {
     expect(worstForecastCategory(at(`${FINE} TEMPO 0619/0622 BKM004`, 20))).toBeNull();
   });
 
+  describe("a military remark", () => {
+    const LINE = "20008KT 9999 SCT040 QNH2985INS";
+
+    test("changes the wind from the hour that it names until the next line", () => {
+      const body = `${LINE} WND 27020G30KT AFT 0618 BECMG 0622/0623 31005KT TX05/0620Z`;
+      expect([17.9, 18, 23].map((hour) => at(body, hour).prevailing.windKt)).toEqual([8, 20, 5]);
+      expect(at(body, 18)).toMatchObject({ prevailing: { gustKt: 30, category: "VFR" }, alsoPossible: [] });
+      expect(taf(body).unreadGroups).toEqual([]);
+    });
+
+    test("gives the range of its line's wind", () => {
+      expect(at(`${LINE} WND 170V260`, 13).prevailing).toMatchObject({ windKt: 8, windRangeDeg: [170, 260] });
+    });
+
+    test.each(["TS OMTNS NE TIL 0620", "TS OMTNS 0614-0620"])("%s is near the field, not at it", (remark) => {
+      const body = `${LINE} ${remark}`;
+      expect(at(body, 15)).toMatchObject({
+        prevailing: { weather: [] },
+        alsoPossible: [{ weather: ["VCTS"] }],
+      });
+      expect([at(body, 20).alsoPossible, taf(body).unreadGroups]).toEqual([[], []]);
+    });
+
+    test.each([
+      ["WND 27030KT OCNLY", ""],
+      ["WND 27005KT AFT 0623", "FM062000 27030KT 9999 SKC"],
+    ])("%s is unread, and changes nothing", (remark, later) => {
+      const body = `${LINE} ${remark} ${later}`;
+      expect([taf(body).unreadGroups, at(body, 23).prevailing.windKt]).toEqual([[remark], later ? 30 : 8]);
+    });
+  });
+
   test("a TEMPO that passed before an amendment holds at no time", () => {
     expect(at(`${FINE} TEMPO 0607/0610 1/2SM FG`, 13).alsoPossible).toEqual([]);
   });

@@ -49,6 +49,15 @@ function timeOf(field: string | undefined, referenceMs: number): IsoTime | null 
   return toIso(Math.floor((referenceMs + MOST_AHEAD_MS - ofDayMs) / DAY_MS) * DAY_MS + ofDayMs);
 }
 
+/** From the lowest to the highest that the turbulence and icing fields name, such as 030-050 or BLO 040. */
+export function hazardLayerFt(raw: string): { baseFt: number; topFt: number } | null {
+  const fields = fieldsOf(raw.toUpperCase());
+  const text = `${fields.get("TB") ?? ""} ${fields.get("IC") ?? ""}`;
+  const levelsFt = (text.match(/(?<!\d)\d{3}(?!\d| ?(?:FT|KT))/g) ?? []).map((level) => Number(level) * 100);
+  if (levelsFt.length === 0) return null;
+  return { baseFt: /\b(?:SFC|BLO|BLW)/.test(text) ? 0 : Math.min(...levelsFt), topFt: Math.max(...levelsFt) };
+}
+
 /** Never throws. The report is dated to the latest time of its hour and minute before `referenceMs`. */
 export function decodePirep(raw: string, referenceMs: number): DecodedPirep {
   const fields = fieldsOf(raw.toUpperCase().replace(/\s+/g, " "));

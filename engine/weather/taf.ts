@@ -2,16 +2,12 @@ import type { Taf, TafPeriod } from "@/engine/core/reports";
 import { minuteToIso } from "./codes/dayTime";
 import { readHeading } from "./codes/heading";
 import { layOver, toConditions, type Stated } from "./codes/stated";
-import { readChangeGroups, readSpan, type ChangeGroup, type Span } from "./codes/tafGroups";
+import { isLasting, readChangeGroups, readSpan, type ChangeGroup, type Span } from "./codes/tafGroups";
 
 /** The prevailing weather from one lasting change to the next. */
 interface Stretch extends Span {
   change: ChangeGroup;
   stated: Stated;
-}
-
-function isLasting({ kind, span }: ChangeGroup): boolean {
-  return span !== null && (kind === "BASE" || kind === "FM" || kind === "BECMG");
 }
 
 function toPeriod(change: ChangeGroup, stated: Stated, fromMs: number, toMs: number): TafPeriod {

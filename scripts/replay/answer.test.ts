@@ -54,6 +54,7 @@ test.each([
   ["AIRMET", "surface-wind", {}, "caution"],
   ["AIRMET", "ifr", { validFrom: "2027-01-06T19:00:00Z" }, "go"],
   ["AIRMET", "icing", { validTo: "2027-01-06T18:05:00Z" }, "go"],
+  ["AIRMET", "ifr", { validFrom: "2027-01-06T21:00:00Z" }, "caution"],
   ["AIRMET", "icing", { baseFt: 6000 }, "go"],
   ["SIGMET", "icing", { baseFt: 2000 }, "no-go"],
   ["SIGMET", "turbulence", { baseFt: 8000 }, "go"],

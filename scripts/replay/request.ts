@@ -1,10 +1,12 @@
 import * as v from "valibot";
 import { HAZARDS } from "@/engine/core/advisories";
 import { IMSAFE_ITEMS } from "@/engine/core/pilot";
+import { toIso } from "@/engine/core/time";
 import { MAX_WAYPOINTS } from "@/engine/core/trips";
 import { finite, isoTime } from "@/schemas/common";
 import { minimumsRecord, observationRecord } from "@/schemas/records/pilot";
 import { aircraftFields, tripFields, waypointFields } from "@/schemas/records/trips";
+import { SNAPSHOT_REACH_MS } from "@/server/feeds/aviation/advisories/gairmets";
 
 const NO_WEIGHTS = {
   tailNumber: "",
@@ -53,7 +55,7 @@ const trip = v.object({
   ),
 });
 
-const advisory = v.object({
+const givenAdvisory = v.object({
   kind: v.picklist(["AIRMET", "SIGMET", "CWA"]),
   hazard: v.picklist(HAZARDS),
   validFrom: isoTime,
@@ -62,6 +64,16 @@ const advisory = v.object({
   topFt: v.nullish(finite, null),
   polygon: v.array(v.tuple([finite, finite])),
 });
+
+/** An AIRMET for one instant is a G-AIRMET snapshot. */
+const advisory = v.pipe(
+  givenAdvisory,
+  v.transform((given) => {
+    const atMs = Date.parse(given.validFrom);
+    if (given.kind !== "AIRMET" || atMs !== Date.parse(given.validTo)) return given;
+    return { ...given, validFrom: toIso(atMs - SNAPSHOT_REACH_MS), validTo: toIso(atMs + SNAPSHOT_REACH_MS) };
+  }),
+);
 
 export const tripRequest = v.object({
   now: isoTime,

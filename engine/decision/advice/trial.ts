@@ -1,7 +1,8 @@
 import type { Remedy, TripQuestion } from "@/engine/core/assessment";
 import type { Trip } from "@/engine/core/trips";
 import type { Check } from "@/engine/decision/check";
-import { judgeStep } from "@/engine/decision/judgeStep";
+import { isLeg, judgeStep } from "@/engine/decision/judgeStep";
+import { oncePer } from "@/engine/decision/memo";
 import { planTrip } from "@/engine/decision/plan/planTrip";
 import type { Plan } from "@/engine/decision/plan/types";
 import { readinessChecks } from "@/engine/decision/readiness";
@@ -45,15 +46,37 @@ export function blocks(check: Check, goal: Goal): boolean {
   );
 }
 
+const placedItem = (step: Plan["steps"][number], { item }: Check): string =>
+  `${item} ${isLeg(step) ? `${step.from.ident}-${step.to.ident}` : step.waypoint.ident}`;
+
+/** What fails on whole evidence. A change that only makes it unknown, as by outlasting a TAF, fixes nothing. */
+const knownFailures = oncePer((question: TripQuestion): Set<string> => {
+  const plan = planTrip(question);
+  const failures = new Set<string>();
+  const unknowns: string[] = [];
+  for (const step of plan.steps) {
+    for (const check of judgeStep(plan, step)) {
+      if (check.status === "fail") failures.add(placedItem(step, check));
+      if (check.status === "unknown") unknowns.push(placedItem(step, check));
+    }
+  }
+  for (const unknown of unknowns) failures.delete(unknown);
+  return failures;
+});
+
 /** Finds one thing against each trip tried. What stopped the last trip usually stops the next, so it goes first. */
 export function createTrial(question: TripQuestion, goal: Goal): (trip: Trip) => Check | undefined {
   let lastStopped = 0;
   const stops = (check: Check): boolean => blocks(check, goal);
+  const failures = goal === "flyable" ? knownFailures(question) : null;
   return (trip) => {
     const plan = planOf(question, trip);
     for (let turn = 0; turn < plan.steps.length; turn++) {
       const index = (lastStopped + turn) % plan.steps.length;
-      const obstacle = judgeStep(plan, plan.steps[index]!).find(stops);
+      const step = plan.steps[index]!;
+      const obstacle = judgeStep(plan, step).find(
+        (check) => stops(check) || (check.status === "unknown" && failures?.has(placedItem(step, check))),
+      );
       if (!obstacle) continue;
       lastStopped = index;
       return obstacle;

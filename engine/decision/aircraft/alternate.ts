@@ -137,6 +137,6 @@ export function judgeAlternate(
     return { checks: only("unknown", () => `Alternate ${typed} is not a known airport`), diversion: null };
   const diversion = nearestSuitable(plan, landing, weather);
   const text = (): string =>
-    `Name an alternate: ${low ? `below 2,000 ft or 3 SM${evidenceText(low)}` : "no forecast covers an hour either side of arrival"}${diversion ? `. Fuel is counted to ${diversion.airport.ident}` : ""}`;
+    `An alternate is required: ${low ? `weather below 2,000 ft or 3 SM is${isObservation(low) ? " reported" : ""}${evidenceText(low)}` : "no forecast covers an hour either side of arrival"}${diversion ? `. Until you name one, fuel is counted to ${diversion.airport.ident}` : ""}`;
   return { checks: only(low ? "caution" : "unknown", text), diversion };
 }

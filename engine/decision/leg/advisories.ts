@@ -112,7 +112,7 @@ function doubtsAbout({ question, sources }: Plan, leg: PlannedLeg): string[] {
     else if (list && feed === "airmets" && leg.endMs > coveredUntilMs(list)) {
       doubts.push(
         list.coveredUntil
-          ? `G-AIRMETs reach only to ${zuluText(coveredUntilMs(list))}`
+          ? `G-AIRMETs are not known after ${zuluText(coveredUntilMs(list))}`
           : "No G-AIRMET forecast is held",
       );
     }

@@ -5,7 +5,7 @@ import { ceilingHereFt, weighed, type Evidence } from "@/engine/decision/evidenc
 import { tempHigherUpC } from "@/engine/decision/evidence/observations";
 import { phenomenonIn } from "@/engine/decision/evidence/phenomena";
 import { evidenceInPassing } from "@/engine/decision/evidence/placeWeather";
-import { evidenceReceipt, evidenceText } from "@/engine/decision/evidence/receipts";
+import { evidenceReceipt, evidenceText, neighbourText } from "@/engine/decision/evidence/receipts";
 import {
   ceilingStanding,
   ceilingWords,
@@ -41,7 +41,7 @@ type Topic = "ceiling" | "visibility" | "cruise" | "weather";
 
 function placeText({ station, passing }: Sighting): string {
   const offNm = Math.round(passing.distanceNm);
-  return `${station.stationId}, ${offNm === 0 ? "on the course" : `${offNm} NM off the course`}`;
+  return offNm === 0 ? station.stationId : `${station.stationId}, ${offNm} NM off the course`;
 }
 
 function checkOf(
@@ -55,8 +55,11 @@ function checkOf(
     evidence.lender
       ? evidenceReceipt(evidence, `Borrowed for ${placeText(sighting)}.`)
       : { ...evidenceReceipt(evidence), distanceNm: passing.distanceNm };
-  const text = (): string =>
-    `${words()}${evidenceText(evidence)} ${evidence.lender ? "for" : "at"} ${placeText(sighting)}${ending ? `; ${ending()}` : ""}`;
+  function text(): string {
+    const borrowed = evidence.lender ? `, going by ${neighbourText(evidence.lender)}` : "";
+    const when = evidenceText({ ...evidence, lender: null });
+    return `${words()}${when} at ${placeText(sighting)}${borrowed}${ending ? `; ${ending()}` : ""}`;
+  }
   return { item, status, timeMs, text, receipt };
 }
 

@@ -7,6 +7,7 @@ import { oncePerPair } from "@/engine/decision/memo";
 import { timeAlong } from "@/engine/decision/plan/legTime";
 import type { Plan, PlannedLeg } from "@/engine/decision/plan/types";
 import { passingOf, toVector, type Course } from "@/engine/decision/route/course";
+import { hazardLayerFt } from "@/engine/weather/pirep";
 
 const WITHIN = { distanceNm: 25, heightFt: 3000, timeMs: 90 * MINUTE_MS };
 const STRONG: Partial<Record<PirepIntensity, string>> = { MOD: "moderate", SEV: "severe", EXTRM: "extreme" };
@@ -19,24 +20,31 @@ const notableBeside = oncePerPair((course: Course, pireps: Pirep[]) =>
     const passing =
       (pirep.urgent || isStrong(pirep)) &&
       passingOf(course, toVector(pirep.lat, pirep.lon), WITHIN.distanceNm);
-    return passing ? [{ pirep, passing, observedMs: Date.parse(pirep.observedAt) }] : [];
+    if (!passing) return [];
+    return { pirep, passing, layer: hazardLayerFt(pirep.raw), observedMs: Date.parse(pirep.observedAt) };
   }),
 );
 
-function pirepWords(pirep: Pirep): string {
+function pirepWords(pirep: Pirep, altitudeFt: number | null): string {
   const hazard =
     isStrong(pirep) && pirep.type !== "other" ? ` of ${STRONG[pirep.intensity!]} ${pirep.type}` : "";
-  const height = pirep.altitudeFt === null ? "" : ` at ${numberText(pirep.altitudeFt)} ft`;
+  const height = altitudeFt === null ? "" : ` at ${numberText(altitudeFt)} ft`;
   return `${pirep.urgent ? "Urgent pilot" : "Pilot"} report${hazard}${height}`;
 }
 
 export function pirepChecks({ question, sources }: Plan, leg: PlannedLeg): Check[] {
   const { data: pireps, fetchedAt } = question.weather.pireps;
   const checks: Check[] = [];
-  for (const { pirep, passing, observedMs } of pireps ? notableBeside(leg.course, pireps) : []) {
+  for (const { pirep, passing, layer, observedMs } of pireps ? notableBeside(leg.course, pireps) : []) {
     const timeMs = timeAlong(leg, passing.abeamNm);
-    const apartFt = Math.abs((pirep.altitudeFt ?? leg.cruiseAltFt) - leg.cruiseAltFt);
-    if (apartFt > WITHIN.heightFt || timeMs - observedMs > WITHIN.timeMs) continue;
+    const isNear = (heightFt: number | null): boolean =>
+      heightFt === null || Math.abs(heightFt - leg.cruiseAltFt) <= WITHIN.heightFt;
+    // A report made in a climb or descent may have met its hazard far from the level that it gives.
+    const altitudeFt =
+      layer && !isNear(pirep.altitudeFt)
+        ? Math.min(Math.max(leg.cruiseAltFt, layer.baseFt), layer.topFt)
+        : pirep.altitudeFt;
+    if (!isNear(altitudeFt) || timeMs - observedMs > WITHIN.timeMs) continue;
     if (!isFreshMs(observedMs, question.nowMs, Infinity)) continue;
     checks.push({
       item: "pirep",
@@ -44,7 +52,7 @@ export function pirepChecks({ question, sources }: Plan, leg: PlannedLeg): Check
       byHeight: true,
       timeMs,
       text: () =>
-        `${pirepWords(pirep)}, ${numberText(passing.distanceNm)} NM off the course at ${zuluText(observedMs)}`,
+        `${pirepWords(pirep, altitudeFt)}, ${numberText(passing.distanceNm)} NM off the course at ${zuluText(observedMs)}`,
       receipt: () => ({
         source: "PIREP",
         raw: pirep.raw,

@@ -44,7 +44,11 @@ export function terrainChecks(plan: Plan, leg: PlannedLeg): Check[] {
       limit: elevationFt,
       unit: "ft",
       text() {
-        const ground = airport ? airport.name : entered ? "the highest terrain" : "sea level";
+        const ground = airport
+          ? `${airport.name} (${airport.ident})`
+          : entered
+            ? "the highest terrain"
+            : "sea level";
         const gap =
           aboveFt < 0
             ? `${numberText(-aboveFt)} ft below`

@@ -34,10 +34,10 @@ const AROUND = { distanceNm: 40, heightFt: 1000 };
 const WIDESPREAD_SHARE = 1 / 4;
 /** Degrees Celsius between temperature and dew point. */
 const SPREAD_C = { saturated: 1, damp: 2, moist: 5 };
-/** The ground cools until the sun is about this high, and fog starts to burn off a little later. */
-const SUN_DEG = { cooling: 5, burningOff: 10 };
+/** The ground cools until the sun is about this high; fog then starts to burn off, and a thin one is soon gone. */
+const SUN_DEG = { cooling: 5, burningOff: 10, burnedOff: 15 };
 const LOW_CEILING_SHARE = 1.25;
-const MIST_SM = 6;
+const MIST_MARGIN_SM = 2;
 
 interface Scene {
   weather: PlaceWeather;
@@ -78,8 +78,7 @@ const spreadText = ({ spreadC }: Scene): string =>
     ? "the temperature is at the dew point"
     : `the dew point is within ${shortText(spreadC, 1)} °C`;
 
-const isMisty = ({ weather }: Conditions): boolean =>
-  weather.some((group) => codesOf(group).some((code) => code === "BR" || code === "FG"));
+const isFoggy = ({ weather }: Conditions): boolean => weather.some((group) => codesOf(group).includes("FG"));
 const isWet = ({ weather }: Conditions): boolean =>
   weather.some((group) => codesOf(group).some((code) => code === "RA" || code === "DZ" || code === "SN"));
 
@@ -137,46 +136,35 @@ function lowCloudForming(scene: Scene): Check | null {
   );
 }
 
-function mistThickening(scene: Scene): Check | null {
-  const { here, spreadC, sunDeg } = scene;
-  if (!here || sunDeg >= SUN_DEG.cooling || spreadC > SPREAD_C.saturated) return null;
+function mistThickening(scene: Scene, here: Evidence): Check | null {
   const { visibilitySm, visibilityBound } = here.conditions;
-  if (!isMisty(here.conditions) && (visibilityBound === "at-least" || (visibilitySm ?? Infinity) > MIST_SM))
-    return null;
+  const nearLimit =
+    visibilityBound !== "at-least" &&
+    (visibilitySm ?? Infinity) <= scene.limits.visibility.value + MIST_MARGIN_SM;
+  if (!nearLimit && !isFoggy(here.conditions)) return null;
   const text = (): string => `Mist may thicken to fog: ${spreadText(scene)} and the ground is cooling`;
   return sign("visibility", scene, text, here, "Saturated air goes on cooling until after sunrise.");
 }
 
-function ifrForecastOverDampField(scene: Scene): Check | null {
-  const { weather, airmets, here, spreadC, sunDeg } = scene;
-  if (!here || !airmets || sunDeg >= SUN_DEG.cooling || spreadC > SPREAD_C.damp) return null;
-  const over = encountersOf(courseBetween(weather.site, weather.site), airmets).find(
+function isUnderIfrAirmet({ weather: { site, timeMs }, airmets }: Scene): boolean {
+  return (airmets ? encountersOf(courseBetween(site, site), airmets) : []).some(
     ({ advisory, crossing, fromMs, toMs }) =>
-      advisory.hazard === "ifr" &&
-      crossing.inside.length > 0 &&
-      fromMs <= weather.timeMs &&
-      weather.timeMs <= toMs,
-  );
-  if (!over) return null;
-  const text = (): string => `An IFR G-AIRMET covers the field, and ${spreadText(scene)}`;
-  return sign(
-    "ceiling",
-    scene,
-    text,
-    here,
-    `Forecasters expect low cloud or fog in the area, and the air here is ready for it. ${over.advisory.text}`,
+      advisory.hazard === "ifr" && crossing.inside.length > 0 && fromMs <= timeMs && timeMs <= toMs,
   );
 }
 
-function lowForecastNearby(scene: Scene): Check | null {
+/** Saturated air is common on any calm night, so a neighbour's forecast counts only with a second sign here. */
+function lowForecastNearby(scene: Scene, here: Evidence): Check | null {
   const { sources, site, timeMs } = scene.weather;
-  if (scene.sunDeg >= SUN_DEG.cooling || scene.spreadC > SPREAD_C.saturated) return null;
+  const { visibilitySm, visibilityBound } = here.conditions;
+  const hazy = visibilitySm !== null && visibilityBound !== "at-least";
+  if (!hazy && !isUnderIfrAirmet(scene)) return null;
   for (const lender of aroundOf(sources.stations, site)) {
     for (const { report, periods } of spellsAround(lender.station, timeMs, sources.nowMs)) {
       const conditions = periods.find((period) => limitBroken(period, scene));
       if (!conditions) continue;
       const text = (): string =>
-        `${neighbourText(lender)} is forecast below your limits, and here ${spreadText(scene)}`;
+        `${neighbourText(lender)} is forecast below your limits, and here ${spreadText(scene)} ${hazy ? `with ${shortText(visibilitySm)} SM visibility` : "under an IFR G-AIRMET"}`;
       const evidence = { report, conditions, lender, canFail: true, current: true };
       return sign(
         limitBroken(conditions, scene)!,
@@ -207,13 +195,12 @@ export function earlySign(
   if (aheadMs < SIGNS_FROM_MS || aheadMs > LINGERS_MS) return null;
   const here = observations.find((each) => each.current && spreadOf(each) !== null);
   const spreadC = (here && spreadOf(here)) ?? Infinity;
-  const sunDeg = Math.min(sunHeightDeg(site, sources.nowMs), sunHeightDeg(site, timeMs));
+  const sunThenDeg = sunHeightDeg(site, timeMs);
+  const sunDeg = Math.min(sunHeightDeg(site, sources.nowMs), sunThenDeg);
   const scene = { weather, limits, airmets, here, spreadC, sunDeg };
-  return (
-    lowAllAround(scene) ??
-    lowCloudForming(scene) ??
-    mistThickening(scene) ??
-    ifrForecastOverDampField(scene) ??
-    lowForecastNearby(scene)
-  );
+  const atAnyHour = lowAllAround(scene) ?? lowCloudForming(scene);
+  const fogMayForm =
+    spreadC <= SPREAD_C.saturated && sunDeg < SUN_DEG.cooling && sunThenDeg < SUN_DEG.burnedOff;
+  if (atAnyHour || !here || !fogMayForm) return atAnyHour;
+  return mistThickening(scene, here) ?? lowForecastNearby(scene, here);
 }

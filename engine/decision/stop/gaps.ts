@@ -1,5 +1,6 @@
 import type { FindingItem, Receipt } from "@/engine/core/assessment";
 import type { ReportElement } from "@/engine/core/reports";
+import { DAY_MS } from "@/engine/core/time";
 import { ageText } from "@/engine/core/wording";
 import type { Check } from "@/engine/decision/check";
 import { hasFreshMetar } from "@/engine/decision/evidence/observations";
@@ -20,7 +21,10 @@ function causeOf(gap: Gap, weather: PlaceWeather): string {
   if (gap.kind === "no-observation") return observationCause(weather);
   if (gap.kind === "outlook") return "with no TAF here, over 6 hours ahead is only an outlook";
   if (weather.sources.problems.tafs) return `TAFs ${weather.sources.problems.tafs}`;
-  return weather.forecasts.covered ? "no current forecast gives it" : "no forecast covers this time";
+  if (weather.forecasts.covered) return "no current forecast gives it";
+  return weather.site.tafs.length > 0 && weather.aheadMs > DAY_MS
+    ? "a TAF will cover this time about a day before"
+    : "no forecast covers this time";
 }
 
 function gapReceipt(gap: Gap, { site, evidence }: PlaceWeather): Receipt {

@@ -57,7 +57,7 @@ export function weatherChecks(weather: PlaceWeather): Check[] {
   }
   const doubt = doubtAbout(weather);
   if (doubt) checks.push(doubt);
-  const basis = weather.evidence.find(({ current }) => current);
+  const basis = weather.evidence.find(({ current, canFail }) => current && canFail);
   if (checks.length > 0 || !basis || (gapIn(weather, "visibility")?.kind ?? "distant") !== "distant")
     return checks;
   return [
@@ -65,7 +65,9 @@ export function weatherChecks(weather: PlaceWeather): Check[] {
       item: "weather",
       status: "pass",
       text: () =>
-        `No thunderstorm, freezing precipitation or wind shear ${isObservation(basis) ? "reported" : "forecast"}`,
+        basis.report.source === "Your observation"
+          ? "Thunderstorms, freezing precipitation and wind shear are left to your own observation"
+          : `No thunderstorm, freezing precipitation or wind shear ${isObservation(basis) ? "reported" : "forecast"}`,
       receipt: () => evidenceReceipt(basis),
     },
   ];

@@ -81,7 +81,9 @@ export function notamChecks(
       text: () =>
         ends.length > 0
           ? `Runway ${[...new Set(ends)].join(", ")} closed by NOTAM, and left out`
-          : `No closure in ${countText(feed?.data?.length ?? 0, "NOTAM")}`,
+          : feed?.data?.length
+            ? `No closure in ${countText(feed.data.length, "NOTAM")}`
+            : "No NOTAM is listed",
       receipt: () => ({
         ...notamReceipt(ofRunways, "Only closures are judged. Read the other notices yourself."),
         reportedAt: feed?.fetchedAt ?? undefined,

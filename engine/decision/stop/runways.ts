@@ -1,4 +1,5 @@
 import type { Airport, Runway, RunwayEnd } from "@/engine/core/airports";
+import { wrap180 } from "@/engine/core/angles";
 import type { Receipt } from "@/engine/core/assessment";
 import type { Minimums } from "@/engine/core/pilot";
 import { numberText } from "@/engine/core/wording";
@@ -29,6 +30,14 @@ function isClosed({ id }: RunwayEnd, closed: string[], airport: Airport): boolea
   const exists = (endId: string): boolean =>
     airport.runways.some(({ ends }) => ends.some((end) => padded(end.id) === endId));
   return closed.some((each) => each === name || (each === name.slice(0, 2) && !exists(each)));
+}
+
+/** Runways are renumbered as the magnetic pole drifts, and the airport data may lag behind the notices. */
+function mayBeRenumbered(closedEnd: string, airport: Airport, usable: readonly RunwayEnd[]): boolean {
+  const listed = airport.runways.some(({ ends }) => ends.some((end) => isClosed(end, [closedEnd], airport)));
+  const isAlike = ({ id }: RunwayEnd): boolean =>
+    Math.abs(wrap180((parseInt(id, 10) - parseInt(closedEnd, 10)) * 10)) <= 10;
+  return !listed && usable.some(isAlike);
 }
 
 /** The same list for the same ends, so that the wind on them is worked out once. */
@@ -148,6 +157,15 @@ export function runwayChecks(field: Field): Check[] {
   }
 
   const checks: Check[] = [];
+  const unmatched = closures.ends.find((end) => mayBeRenumbered(end, airport, choice.ends));
+  if (unmatched) {
+    checks.push(
+      check(
+        "caution",
+        () => `Runway ${unmatched} is closed by NOTAM, and may be one that is listed under another number`,
+      ),
+    );
+  }
   if (choice.unverified && (limit || minimums.pavedOnly)) {
     checks.push(check("unknown", () => "The runway's length or surface is not in the airport data"));
   } else if (unlisted && closures.ends.length > 0) {
@@ -161,5 +179,5 @@ export function runwayChecks(field: Field): Check[] {
   }
   if (!field.night || choice.usable.some(({ lit }) => lit)) return checks;
   const unlit = check("caution", () => "No usable runway is known to be lit");
-  return [unlit].concat(checks.filter(({ status }) => status === "unknown"));
+  return [unlit].concat(checks.filter(({ status }) => status !== "pass"));
 }

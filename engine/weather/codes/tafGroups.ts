@@ -2,8 +2,10 @@ import type { TafPeriod } from "@/engine/core/reports";
 import { DAY_MS } from "@/engine/core/time";
 import { readConditionGroup, readOddGroup } from "./conditionGroups";
 import { dayTimeMs, stampMs, twoDigitsAt } from "./dayTime";
+import { meaningOf } from "./groupShapes";
 import type { Heading } from "./heading";
 import { nothingStated, type Stated } from "./stated";
+import { opensRemark, readRemark } from "./tafRemarks";
 
 const SPAN = /^\d{4}\/\d{4}$/;
 const CHANGE = /^(?:FM\d|FM$|BEC|TEMP|INTER$|PROB)/;
@@ -26,6 +28,10 @@ export interface ChangeGroup {
   probabilityPercent: number | null;
   stated: Stated;
   raw: string;
+}
+
+export function isLasting({ kind, span }: ChangeGroup): boolean {
+  return span !== null && (kind === "BASE" || kind === "FM" || kind === "BECMG");
 }
 
 /** Such as 0612/0712. */
@@ -82,6 +88,13 @@ function opensLine(group: string, validity: Span): boolean {
   return span !== null && overlaps(span, validity);
 }
 
+/** A line prevails until the next lasting change begins. Null for a temporary one. */
+function prevailingSpan(line: ChangeGroup, changes: ChangeGroup[], validity: Span): Span | null {
+  if (!isLasting(line)) return null;
+  const next = changes.slice(changes.indexOf(line) + 1).find(isLasting);
+  return { fromMs: line.span!.fromMs, toMs: next?.span!.fromMs ?? validity.toMs };
+}
+
 /** The lines of a TAF from `start` to its closing remarks. What cannot be read goes to `unreadGroups`. */
 export function readChangeGroups(
   { groups, knotsAssumed }: Heading,
@@ -90,6 +103,7 @@ export function readChangeGroups(
   unreadGroups: string[],
 ): ChangeGroup[] {
   const changes: ChangeGroup[] = [];
+  const remarks: [line: ChangeGroup, remark: string][] = [];
   let index = start;
   do {
     const first = index;
@@ -104,17 +118,26 @@ export function readChangeGroups(
     let remark = "";
     for (; index < groups.length; index++) {
       const group = groups[index]!;
-      const taken = remark ? 0 : readConditionGroup(stated, groups, index, knotsAssumed);
+      // WND 240V340 is the range of the line's own wind.
+      if (group === "WND" && !remark && meaningOf(groups[index + 1] ?? "").shape === "wind-range") continue;
+      const remarking = remark !== "" || opensRemark(groups, index);
+      const taken = remarking ? 0 : readConditionGroup(stated, groups, index, knotsAssumed);
       if (taken > 0) index += taken - 1;
       else if (NOT_NEEDED.test(group)) continue;
       else if (opensLine(group, validity) || CLOSING_REMARK.test(group)) break;
-      // A military line may end with a remark such as WND VRB05KT AFT 0702.
-      else if (remark || group === "WND") remark += ` ${group}`;
+      else if (remarking) remark += ` ${group}`;
       else if (!readOddGroup(stated, group)) unreadGroups.push(group);
     }
-    if (remark) unreadGroups.push(remark.trim());
+    if (remark) remarks.push([change, remark.trim()]);
     change.raw = groups.slice(first, index).join(" ");
     changes.push(change);
   } while (index < groups.length && !CLOSING_REMARK.test(groups[index]!));
-  return changes;
+
+  const remarked = remarks.flatMap(([line, remark]) => {
+    const span = prevailingSpan(line, changes, validity);
+    const change = span && readRemark(remark, span);
+    if (!change) unreadGroups.push(remark);
+    return change ?? [];
+  });
+  return changes.concat(remarked);
 }

@@ -33,6 +33,20 @@ test("48 windows judge the whole trip, leaving out IMSAFE and the NOTAM confirma
   expect(windows[2].reason).toBeNull();
 });
 
+test.each([
+  ["outlasting the TAF", { reports: [...fair("KAMW"), ...windyAllDay("KALO")] }],
+  [
+    "outlasting the observed temperature",
+    {
+      minimums: { maxDensityAltitudeFt: 500 },
+      reports: [...fair("KAMW"), metar("KALO", undefined, { temps: "35/05 A3010" }), taf("KALO")],
+    },
+  ],
+])("%s is no fix, since what failed is then only unknown", (_, given) => {
+  expect(assessTrip(ask(flight(given))).verdict).toBe("no-go");
+  expect(fixesFor(given).filter(({ trip }) => trip.departureTime !== inMin(0))).toEqual([]);
+});
+
 describe("the smallest change that reaches Go", () => {
   test.each([
     ["later", { reports: CLEARING }, "Leave at 20:00Z (2 h later)"],

@@ -198,6 +198,17 @@ describe("TFRs and PIREPs", () => {
     ["an urgent one", pirep({ intensity: null, urgent: true }), "caution pirep"],
     ["over 25 NM away", pirep({}, 27), ""],
     ["over 3,000 ft away", pirep({ altitudeFt: 6100 }), ""],
+    [
+      "higher, but met in a layer near the cruise",
+      pirep({ altitudeFt: 12_000, raw: "UA /FL120/IC MOD RIME 050-080" }),
+      "caution pirep",
+    ],
+    [
+      "met in a layer that is also higher",
+      pirep({ altitudeFt: 12_000, raw: "UA /FL120/IC MOD RIME 070-090" }),
+      "",
+    ],
+    ["met below a level", pirep({ altitudeFt: 12_000, raw: "UA /FL120/TB MOD BLO 100" }), "caution pirep"],
     ["over 90 minutes old when passed", pirep({ observedAt: inMin(-85) }), ""],
     ["PIREPs down", { feeds: { pireps: DOWN } }, "unknown pirep"],
   ]);

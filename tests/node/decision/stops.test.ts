@@ -267,6 +267,12 @@ describe("runways, NOTAMs and night", () => {
       `fail runway, ${NOTHING_KNOWN}`,
     ],
     ["a closed airport", closed("AD AP CLSD 2701060000-2701080000"), "fail notams, fail runway"],
+    [
+      "a closed runway one number from a listed one",
+      closed("RWY 01/19 CLSD 2701060000-2701080000"),
+      "caution runway",
+    ],
+    ["one that is like none of them", closed("RWY 06/24 CLSD 2701060000-2701080000"), ""],
     ["a closure that starts later", closed("AD AP CLSD 2701070000-2701080000"), ""],
     [
       "a closure that cannot be read",
@@ -415,22 +421,28 @@ describe("early signs", () => {
     expect(against(moist("19006KT 10SM SCT012", "05/M08 A3010"))).toBe("");
   });
 
-  test("mist, an IFR G-AIRMET and a low forecast nearby count while the ground cools", () => {
-    const ifr = [advisory("AIRMET", "ifr", { polygon: box(-93, 42, -92, 43), validTo: inMin(400) })];
-    expect(refreshed(evening("00000KT 6SM BR CLR"))).toMatchObject([
-      { text: expect.stringContaining("Mist may thicken") },
-    ]);
-    expect(refreshed({ ...evening("00000KT 10SM CLR"), advisories: ifr })).toMatchObject([
-      { text: expect.stringContaining("IFR G-AIRMET") },
-    ]);
-    expect(
-      refreshed({
-        ...evening("00000KT 10SM CLR", undefined, taf("KXXB", "00000KT 1SM BR SKC")),
-        stations: around,
-      }),
-    ).toMatchObject([{ item: "visibility" }]);
+  test("mist near the limit, or patches of fog, count while the ground cools", () => {
+    const thickening = [{ text: expect.stringContaining("Mist may thicken") }];
+    expect(refreshed(evening("00000KT 6SM BR CLR"))).toMatchObject(thickening);
+    expect(refreshed(evening("00000KT 10SM BCFG CLR"))).toMatchObject(thickening);
+    const roomy = { ...evening("00000KT 6SM BR CLR"), minimums: { nightAllowed: true, visibilitySm: 3 } };
+    expect(refreshed(roomy)).toEqual([]);
     expect(refreshed(evening("00000KT 10SM CLR"))).toEqual([]);
     expect(against(moist("00000KT 6SM BR CLR"))).toBe("");
+  });
+
+  test("a low forecast nearby counts at night with haze or an IFR G-AIRMET at the field", () => {
+    const advisories = [advisory("AIRMET", "ifr", { polygon: box(-93, 42, -92, 43), validTo: inMin(400) })];
+    const besideFog = (body) => ({
+      ...evening(body, undefined, taf("KXXB", "00000KT 1SM BR SKC")),
+      stations: around,
+    });
+    expect(refreshed(besideFog("00000KT 9SM CLR"))).toMatchObject([{ item: "visibility" }]);
+    expect(refreshed({ ...besideFog("00000KT 10SM CLR"), advisories })).toMatchObject([
+      { text: expect.stringContaining("under an IFR G-AIRMET") },
+    ]);
+    expect(refreshed(besideFog("00000KT 10SM CLR"))).toEqual([]);
+    expect(refreshed({ ...evening("00000KT 10SM CLR"), advisories })).toEqual([]);
   });
 });
 
