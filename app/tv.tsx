@@ -20,8 +20,7 @@ import { TextAction } from "@/components/ui/TextAction";
 import type { Airport } from "@/engine/core/airports";
 import { positionAlong } from "@/engine/core/geometry";
 import type { Favorite } from "@/engine/core/records";
-import { pickPlace } from "@/hooks/pickPlace";
-import { addFavorite } from "@/hooks/useFavorites";
+import { pickNewFavorite } from "@/hooks/pickPlace";
 import { refocusScreen, useFocusAirport, useFocusPlace, type Place } from "@/hooks/useFocusPlace";
 import { useForecast } from "@/hooks/useForecast";
 import { useRadarItems } from "@/hooks/useRadar";
@@ -86,11 +85,6 @@ function Radar({ place }: { place: Place }): ReactElement {
   );
 }
 
-async function addPlace(): Promise<void> {
-  const place = await pickPlace({ title: "Add an Airport or Place", airportsOnly: false });
-  if (place) addFavorite(place);
-}
-
 export default function TvScreen(): ReactElement {
   const [pane, setPane] = useState("Board");
   const place = useFocusPlace();
@@ -114,7 +108,7 @@ export default function TvScreen(): ReactElement {
           <>
             <TvBoard onOpen={open} />
             <Row style={styles.links}>
-              <TextAction size="row" title="Add a Place" onPress={() => void addPlace()} />
+              <TextAction size="row" title="Add a Place" onPress={() => void pickNewFavorite()} />
               <TextAction size="row" title="Go/No-Go" onPress={() => router.push("/preflight/go-no-go")} />
               <TextAction size="row" title="Settings" onPress={() => router.push("/settings")} />
             </Row>

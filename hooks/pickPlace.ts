@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { Place } from "@/engine/airports/places";
+import { addFavorite } from "./useFavorites";
 
 interface PickOptions {
   title: string;
@@ -13,6 +14,16 @@ export function pickPlace({ title, airportsOnly }: PickOptions): Promise<Place |
   answerPick(null);
   router.push({ pathname: "/search/pick", params: airportsOnly ? { title, only: "airports" } : { title } });
   return new Promise((resolve) => (answerCaller = resolve));
+}
+
+/** Picks a place, and saves it to Favorites. */
+export async function pickNewFavorite(airportsOnly = false): Promise<Place | null> {
+  const place = await pickPlace({
+    title: airportsOnly ? "Add an Airport" : "Add an Airport or Place",
+    airportsOnly,
+  });
+  if (place) addFavorite(place);
+  return place;
 }
 
 export function answerPick(place: Place | null): void {

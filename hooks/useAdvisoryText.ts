@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import type { AdvisoryKind, AdvisoryList } from "@/engine/core/advisories";
+import { AVIATION_KINDS, type AdvisoryList } from "@/engine/core/advisories";
 import type { Feed } from "@/engine/core/feed";
 import type { PushMessage } from "@/engine/core/storms";
 import type { FeedQuery } from "@/services/backend/request";
@@ -7,8 +7,6 @@ import { getAlertText } from "@/services/backend/storms";
 import { getAdvisories } from "@/services/backend/weather";
 import { LOCAL_WARNING_ID, openedPush } from "@/stores/openedPush";
 import { useFeeds } from "./useFeed";
-
-const AVIATION_KINDS: AdvisoryKind[] = ["SIGMET", "CWA", "AIRMET"];
 
 /** The storm feeds start their ids with their source. */
 function queriesFor(id: string): FeedQuery<AdvisoryList>[] {

@@ -1,11 +1,9 @@
 import type { Saved } from "@/engine/core/records";
 import { toIso } from "@/engine/core/time";
-import type { Route, Waypoint } from "@/engine/core/trips";
+import { LOCAL_FLIGHT_MIN, type Route, type Waypoint } from "@/engine/core/trips";
 import { pickPlace } from "./pickPlace";
 import { weatherNowMs } from "./useNow";
 import { GO_NO_GO_ROUTE_ID, saveRoute, useRoute } from "./useRoutes";
-
-const LOCAL_FLIGHT_MIN = 60;
 
 export function useGoNoGoTrip(): Saved<Route> | null {
   return useRoute(GO_NO_GO_ROUTE_ID);

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import type { AdvisoryList } from "@/engine/core/advisories";
+import { AVIATION_KINDS, type AdvisoryList } from "@/engine/core/advisories";
 import { mapFeed, type Feed } from "@/engine/core/feed";
 import type { Position } from "@/engine/core/geometry";
 import type { Pirep } from "@/engine/core/reports";
@@ -17,7 +17,7 @@ import { useFeed, useFeeds } from "./useFeed";
 import { useNow } from "./useNow";
 
 export const PIREP_RADIUS_NM = 150;
-const ADVISORY_QUERIES = (["SIGMET", "CWA", "AIRMET"] as const).map(getAdvisories);
+const ADVISORY_QUERIES = AVIATION_KINDS.map(getAdvisories);
 
 export interface NearbyAdvisories {
   /** Within 100 NM of the polygon's edge, nearest first. Its length is the count to show. */

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import type { Assessment, TripQuestion } from "@/engine/core/assessment";
 import { cellsAround } from "@/engine/core/cells";
 import { toIso } from "@/engine/core/time";
-import type { Route, Waypoint } from "@/engine/core/trips";
+import { stopsOf, type Route, type Waypoint } from "@/engine/core/trips";
 import { assessTrip } from "@/engine/decision/assessTrip";
 import { tripCells } from "@/engine/weather/area";
 import { confirmations as confirmationRecords, observations as observationRecords } from "@/stores/records";
@@ -22,10 +22,6 @@ export interface Judgement extends Pick<TripWeatherState, "area" | "refresh"> {
 }
 
 const NO_WAYPOINTS: Waypoint[] = [];
-
-function stopsOf(waypoints: readonly Waypoint[]): Waypoint[] {
-  return waypoints.filter(({ stop }, index) => stop || index === 0 || index === waypoints.length - 1);
-}
 
 /** The airports landed at, and the alternates that the pilot named. */
 function airportIdentsOf(waypoints: readonly Waypoint[]): string[] {

@@ -48,7 +48,7 @@ export function usePlaceSearch(typed: string, airportsOnly: boolean, eager: bool
   return { matches, bestMatch, state: search ? "ready" : failed ? "failed" : "loading" };
 }
 
-export interface Surroundings {
+interface Surroundings {
   place: Place;
   airports: ReturnType<AirportIndex["near"]>;
 }

@@ -5,6 +5,7 @@ import type { Feed } from "@/engine/core/feed";
 import type { LonLat, Position } from "@/engine/core/geometry";
 import type { RadarRegion, StormMotion } from "@/engine/core/storms";
 import type { IsoTime } from "@/engine/core/time";
+import { joinSnapshots } from "@/engine/weather/nearby";
 import { currentMotions } from "@/engine/weather/radar";
 import { getMapAlerts, getRadarFrames, getStormTracks, getWarnedMotions } from "@/services/backend/storms";
 import { getAdvisories } from "@/services/backend/weather";
@@ -76,16 +77,23 @@ export function useRadarItems(): { items: RadarItem[]; gaps: string[] } {
     const alerts = (["warning", "watch"] as const).flatMap(
       (kind) => alertFeed.data?.alerts.filter((alert) => alert.kind === kind && shown[kind]) ?? [],
     );
-    const advisories = kinds.flatMap((kind, index) =>
-      (advisoryFeeds[index]?.data?.advisories ?? [])
-        .filter(({ id, hazard, validFrom }) => {
+    const advisories = kinds.flatMap((kind, index) => {
+      const inForce = (advisoryFeeds[index]?.data?.advisories ?? []).filter(
+        ({ id, hazard, validFrom, validTo }) => {
+          if (Date.parse(validTo) <= nowMs) return false;
           if (kind === "outlook") return id.startsWith(`outlook-${outlookDay}-`);
           return hazard !== "freezing-level" && (kind !== "AIRMET" || Date.parse(validFrom) <= nowMs);
-        })
-        .map((advisory) => ({ ...advisory, kind, rings: [advisory.polygon], roughRings: [] })),
-    );
+        },
+      );
+      return joinSnapshots(inForce.map((advisory) => ({ advisory }))).map(({ advisory, outlines }) => ({
+        ...advisory,
+        kind,
+        rings: outlines,
+        roughRings: [],
+      }));
+    });
     return {
-      items: [...alerts, ...advisories].filter(({ validTo }) => Date.parse(validTo) > nowMs),
+      items: [...alerts.filter(({ validTo }) => Date.parse(validTo) > nowMs), ...advisories],
       gaps: [
         ...(shown.warning || shown.watch ? gapsOf(alertFeed, "warnings and watches", nowMs) : []),
         ...advisoryFeeds.flatMap((feed, index) => gapsOf(feed, ADVISORY_NAMES[kinds[index]!], nowMs)),

@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { createQueue } from "@/engine/core/queue";
 import type { Saved } from "@/engine/core/records";
 import { alertAreaRecord, type AlertArea } from "@/schemas/records/alerts";
 import { connection, isSample } from "@/services/backend/connection";
@@ -80,9 +81,9 @@ async function settleAll(): Promise<void> {
   pushState.setState({ problem });
 }
 
-let settling = Promise.resolve();
+const inTurn = createQueue();
 
 /** Brings the channel into line with the saved areas. What fails stays pending until the next call. */
 export function settleAlertAreas(): Promise<void> {
-  return (settling = settling.then(settleAll, settleAll));
+  return inTurn(settleAll);
 }

@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { createQueue } from "@/services/queue";
+import { createQueue } from "@/engine/core/queue";
 import { writeRecords } from "@/services/storage/recordStorage";
 
 interface StorageHealth {

@@ -1,11 +1,10 @@
 import type { Advisory, Hazard } from "@/engine/core/advisories";
+import { compassPoint } from "@/engine/core/angles";
 import type { Pirep, PirepIntensity } from "@/engine/core/reports";
 import { DAY_MS } from "@/engine/core/time";
 import { numberText, zuluText } from "@/engine/core/wording";
 import { dayText } from "./localTime";
 import { capitalized } from "./reportText";
-
-const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
 
 export const INTENSITY_WORDS: Record<PirepIntensity, string> = {
   NEG: "no",
@@ -31,9 +30,7 @@ export const HAZARD_TITLES: Record<Hazard, string> = {
 
 /** "23 NM NE", or "Here" within a mile. */
 export function offsetText({ distanceNm, bearingDeg }: { distanceNm: number; bearingDeg: number }): string {
-  return distanceNm < 1
-    ? "Here"
-    : `${numberText(distanceNm)} NM ${COMPASS_POINTS[Math.round(bearingDeg / 45) % 8]}`;
+  return distanceNm < 1 ? "Here" : `${numberText(distanceNm)} NM ${compassPoint(bearingDeg)}`;
 }
 
 /** "Moderate icing, light turbulence". */

@@ -1,5 +1,5 @@
 import { IMSAFE_ITEMS, type ImsafeCheck } from "@/engine/core/pilot";
-import { isImsafeCurrent } from "@/engine/decision/imsafe";
+import { isImsafeCurrent } from "@/engine/decision/readiness";
 
 /** Expired answers are not shown as given, so that each is asked afresh. */
 export function currentAnswers(check: ImsafeCheck | null, nowMs: number): ImsafeCheck["items"] {

@@ -8,7 +8,7 @@ import { ceilingText, metarLabel, summaryText, visibilityText, windText } from "
 import { spoken } from "@/utils/speech";
 import { joinReadings } from "@/utils/unitText";
 
-export const VERDICT_LIFE_MS = 30 * MINUTE_MS;
+const VERDICT_LIFE_MS = 30 * MINUTE_MS;
 const LINK_PREFIX = "gaweather://";
 
 /** One large word with its lines. Apple's stores cannot hold null, so what is absent is empty text. */

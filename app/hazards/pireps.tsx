@@ -3,15 +3,13 @@ import type { ReactElement } from "react";
 import { FeedState, SampleOffer } from "@/components/common/FeedState";
 import { Page } from "@/components/common/Page";
 import { PlaceRow } from "@/components/common/PlaceRow";
-import { FoldedRows } from "@/components/hazards/FoldedRows";
 import { HazardTabs } from "@/components/hazards/HazardTabs";
 import { OwnPireps } from "@/components/hazards/OwnPireps";
-import { PirepRow } from "@/components/hazards/PirepRow";
+import { PirepList } from "@/components/hazards/PirepList";
 import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
 import type { Pirep } from "@/engine/core/reports";
-import { countText } from "@/engine/core/wording";
 import type { Near } from "@/engine/weather/nearby";
 import { useFocusPlace } from "@/hooks/useFocusPlace";
 import { PIREP_RADIUS_NM, useNearbyPireps } from "@/hooks/useHazards";
@@ -21,18 +19,7 @@ const SHOWN_AT_FIRST = 15;
 function Reports({ pireps }: { pireps: Near<Pirep>[] }): ReactElement {
   if (pireps.length === 0)
     return <Type>No pilot has reported from here lately. That does not mean the air is smooth.</Type>;
-  // An urgent report is never folded away.
-  const shownAtFirst = Math.max(SHOWN_AT_FIRST, pireps.findLastIndex(({ urgent }) => urgent) + 1);
-  return (
-    <FoldedRows
-      key={shownAtFirst}
-      items={pireps}
-      shownAtFirst={shownAtFirst}
-      title={(count) => `Show ${countText(count, "More Report")}`}
-    >
-      {(pirep) => <PirepRow key={pirep.id} pirep={pirep} />}
-    </FoldedRows>
-  );
+  return <PirepList pireps={pireps} shownAtFirst={SHOWN_AT_FIRST} />;
 }
 
 export default function PirepsScreen(): ReactElement {

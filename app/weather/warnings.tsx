@@ -6,14 +6,9 @@ import { Message } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { placeId } from "@/engine/airports/places";
-import { pickPlace } from "@/hooks/pickPlace";
-import { addFavorite, useFavorites } from "@/hooks/useFavorites";
+import { pickNewFavorite } from "@/hooks/pickPlace";
+import { useFavorites } from "@/hooks/useFavorites";
 import { useFocusPlace } from "@/hooks/useFocusPlace";
-
-async function addPlace(): Promise<void> {
-  const picked = await pickPlace({ title: "Add a Place" });
-  if (picked) addFavorite(picked);
-}
 
 export default function WarningsScreen(): ReactElement {
   const focus = useFocusPlace();
@@ -28,7 +23,7 @@ export default function WarningsScreen(): ReactElement {
         <PlaceWarnings key={placeId(place)} place={place} offersSample={index === 0} />
       ))}
       <Section>
-        <TextAction size="row" title="Add an airport or place" onPress={addPlace} />
+        <TextAction size="row" title="Add an airport or place" onPress={() => void pickNewFavorite()} />
         <TextAction
           size="row"
           title="Notify Me of Warnings"

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { pickNewFavorite } from "@/hooks/pickPlace";
 import { useFocusPlace } from "@/hooks/useFocusPlace";
 import { useIsSettled } from "@/hooks/useLaunch";
 import { TileFace, type TileProps } from "./TileFace";
@@ -18,7 +19,7 @@ import { ForecastTile } from "./tiles/ForecastTile";
 import { AdvisorTile, GoNoGoTile, ImsafeTile } from "./tiles/TripTiles";
 import { TOOLS, type ToolId } from "./tools";
 import { tileFrame, useGrid } from "./useBoard";
-import { ADD_A_PLACE, addPlace, useOpenTool } from "./useOpenTool";
+import { ADD_A_PLACE, useOpenTool } from "./useOpenTool";
 
 const LIVE_TILES: Partial<Record<ToolId, ComponentType<TileProps>>> = {
   "go-no-go": GoNoGoTile,
@@ -58,7 +59,11 @@ export function BoardGrid({ onEdit }: { onEdit(): void }): ReactElement {
         };
         if (tile.tool.needsPlace && !place) {
           return (
-            <TileFace key={toolId} tile={{ ...tile, onPress: () => void addPlace() }} lines={[ADD_A_PLACE]} />
+            <TileFace
+              key={toolId}
+              tile={{ ...tile, onPress: () => void pickNewFavorite() }}
+              lines={[ADD_A_PLACE]}
+            />
           );
         }
         const Live = LIVE_TILES[toolId];

@@ -7,7 +7,7 @@ import { SPACE, WIDE_WIDTH } from "@/theme/sizes";
 import type { TileProps } from "./TileFace";
 import { DEFAULT_TILES, isToolId, type ToolId } from "./tools";
 
-export type BoardTile = PlacedTile & { toolId: ToolId };
+type BoardTile = PlacedTile & { toolId: ToolId };
 
 export interface Grid {
   tiles: BoardTile[];

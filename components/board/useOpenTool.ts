@@ -1,21 +1,11 @@
 import { router } from "expo-router";
 import { useChosenAircraft } from "@/components/calculators/AircraftChoice";
-import { pickPlace } from "@/hooks/pickPlace";
-import { addFavorite } from "@/hooks/useFavorites";
-import { useFocusAirport, useFocusPlace, type Place } from "@/hooks/useFocusPlace";
+import { pickNewFavorite } from "@/hooks/pickPlace";
+import { useFocusAirport, useFocusPlace } from "@/hooks/useFocusPlace";
 import { useRoutes } from "@/hooks/useRoutes";
 import { TOOLS, type ToolId } from "./tools";
 
 export const ADD_A_PLACE = "Add an airport or place";
-
-export async function addPlace(airportsOnly = false): Promise<Place | null> {
-  const place = await pickPlace({
-    title: airportsOnly ? "Add an Airport" : "Add an Airport or Place",
-    airportsOnly,
-  });
-  if (place) addFavorite(place);
-  return place;
-}
 
 /** A tool that works on one route or aircraft opens their list while there is none. */
 export function useOpenTool(): (toolId: ToolId) => void {
@@ -30,7 +20,7 @@ export function useOpenTool(): (toolId: ToolId) => void {
     if (!subject) return router.push(path);
     const id =
       subject === "airport"
-        ? (ident ?? (await addPlace(true))?.icao)
+        ? (ident ?? (await pickNewFavorite(true))?.icao)
         : subject === "route"
           ? routeId
           : aircraftId;

@@ -1,11 +1,10 @@
+import { compassPoint } from "@/engine/core/angles";
 import type { LocalDate, WeatherMoment } from "@/engine/core/forecast";
 import type { Units } from "@/engine/core/records";
 import { toIso } from "@/engine/core/time";
 import { DASH } from "@/engine/core/wording";
 import { wallClock } from "@/utils/localTime";
 import { speedText } from "@/utils/unitText";
-
-const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
 
 export const percentText = (percent: number | null | undefined): string =>
   typeof percent === "number" ? `${percent}%` : DASH;
@@ -16,7 +15,7 @@ export const localDateOf = (timeMs: number, timeZone: string): LocalDate =>
 /** "NW 5 mph" or "Calm". */
 export function breezeText({ windDirDeg, windKt }: WeatherMoment, unit: Units["forecastWind"]): string {
   if (windKt === 0) return "Calm";
-  const from = windDirDeg === null ? "" : `${COMPASS_POINTS[Math.round(windDirDeg / 45) % 8]} `;
+  const from = windDirDeg === null ? "" : `${compassPoint(windDirDeg)} `;
   return from + speedText(windKt, unit);
 }
 

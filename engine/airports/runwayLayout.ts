@@ -54,7 +54,7 @@ export function runwayOutlines(airport: Airport): RunwayOutline[] {
   return airport.runways.flatMap((runway) => (runway.helipad ? [] : (outlineOf(runway, airport) ?? [])));
 }
 
-/** The ends that closure notices name. A notice for 18 closes 18L too, unless the airport has a plain 18. */
+/** The ends that closure notices name. "04" is also 4, and "18" is 18L too unless the airport has a plain 18. */
 export function endsNamed({ runways }: Airport, names: readonly string[]): RunwayEnd[] {
   const ends = runways.flatMap((runway) => runway.ends);
   const nameOf = ({ id }: RunwayEnd): string => id.replace(/^\d(?!\d)/, "0$&");

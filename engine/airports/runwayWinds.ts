@@ -19,14 +19,14 @@ export interface WindComponents {
 
 type HeadedEnd = Pick<RunwayEnd, "id" | "trueHeadingDeg" | "headingEstimated">;
 
-export interface EndWind<End = RunwayEnd> {
+interface EndWind<End = RunwayEnd> {
   end: End;
   steady: WindComponents;
   gust: WindComponents | null;
 }
 
 /** Why the worst crosswind is what it is. */
-export type CrosswindBasis = "calm" | "reported" | "range" | "estimated-heading" | "variable" | "no-runway";
+type CrosswindBasis = "calm" | "reported" | "range" | "estimated-heading" | "variable" | "no-runway";
 
 export interface RunwayWinds<End = RunwayEnd> {
   /** The ends that have a heading, in the order given; empty in a calm or variable wind. */

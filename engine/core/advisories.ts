@@ -3,6 +3,8 @@ import type { IsoTime } from "./time";
 
 export const ADVISORY_KINDS = ["AIRMET", "SIGMET", "CWA", "MCD", "outlook", "warning", "watch"] as const;
 export type AdvisoryKind = (typeof ADVISORY_KINDS)[number];
+/** The kinds that are issued for pilots, most urgent first. */
+export const AVIATION_KINDS: readonly AdvisoryKind[] = ["SIGMET", "CWA", "AIRMET"];
 
 export const HAZARDS = [
   "convective",

@@ -9,3 +9,9 @@ export function wrap360(angleDeg: number): number {
 export function wrap180(angleDeg: number): number {
   return wrap360(angleDeg + 180) - 180;
 }
+
+const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
+
+export function compassPoint(directionDeg: number): string {
+  return COMPASS_POINTS[Math.round(wrap360(directionDeg) / 45) % COMPASS_POINTS.length]!;
+}

@@ -3,6 +3,8 @@ import type { Wind } from "./models";
 import type { IsoTime } from "./time";
 
 export const MAX_WAYPOINTS = 100;
+/** Until the pilot says how long it lasts. */
+export const LOCAL_FLIGHT_MIN = 60;
 
 export type FlightRules = "VFR" | "IFR";
 
@@ -54,4 +56,12 @@ export interface Route extends Trip {
   aircraftId: string | null;
   /** The departure follows the clock, and `departureTime` is only when that was chosen. */
   leaveNow: boolean;
+}
+
+export function isStop(waypoints: readonly Waypoint[], index: number): boolean {
+  return index === 0 || index === waypoints.length - 1 || waypoints[index]?.stop === true;
+}
+
+export function stopsOf(waypoints: readonly Waypoint[]): Waypoint[] {
+  return waypoints.filter((_, index) => isStop(waypoints, index));
 }

@@ -1,5 +1,5 @@
 import type { TripQuestion } from "@/engine/core/assessment";
-import { IMSAFE_ITEMS } from "@/engine/core/pilot";
+import { IMSAFE_ITEMS, type ImsafeCheck } from "@/engine/core/pilot";
 import { HOUR_MS, MINUTE_MS } from "@/engine/core/time";
 import { durationText } from "@/engine/core/wording";
 import type { Check } from "./check";
@@ -7,6 +7,10 @@ import { isFresh } from "./freshness";
 
 const IMSAFE_LIFE_MS = 12 * HOUR_MS;
 const LATE_GRACE_MS = 15 * MINUTE_MS;
+
+export function isImsafeCurrent({ createdAt }: ImsafeCheck, nowMs: number): boolean {
+  return isFresh(createdAt, nowMs, IMSAFE_LIFE_MS);
+}
 
 function imsafeCheck({ imsafe, nowMs }: TripQuestion): Check {
   const receipt: Check["receipt"] = () => ({
@@ -22,8 +26,7 @@ function imsafeCheck({ imsafe, nowMs }: TripQuestion): Check {
     receipt,
   });
   if (!imsafe) return open("IMSAFE is not answered");
-  if (!isFresh(imsafe.createdAt, nowMs, IMSAFE_LIFE_MS))
-    return open("IMSAFE was not answered in the last 12 hours");
+  if (!isImsafeCurrent(imsafe, nowMs)) return open("IMSAFE was not answered in the last 12 hours");
   const yeses = IMSAFE_ITEMS.filter((item) => imsafe.items[item] === true);
   if (yeses.length > 0) {
     const text = (): string => `IMSAFE: you answered yes to ${yeses.join(", ")}`;

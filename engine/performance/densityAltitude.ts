@@ -1,4 +1,4 @@
-const STANDARD_INHG = 29.92;
+export const STANDARD_INHG = 29.92;
 
 export function pressureAltitudeFt(field: { elevationFt: number; altimeterInHg: number }): number {
   return field.elevationFt + (STANDARD_INHG - field.altimeterInHg) * 1000;

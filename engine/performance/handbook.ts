@@ -1,7 +1,7 @@
 import type { HandbookFigure } from "@/engine/core/aircraft";
 
 const AXES = ["weightLb", "pressureAltitudeFt", "tempC"] as const;
-export type HandbookAxis = (typeof AXES)[number];
+type HandbookAxis = (typeof AXES)[number];
 export type HandbookConditions = Pick<HandbookFigure, HandbookAxis>;
 export type Distances = Pick<HandbookFigure, "groundRollFt" | "over50FtFt">;
 

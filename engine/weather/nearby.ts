@@ -1,5 +1,5 @@
 import type { Advisory } from "@/engine/core/advisories";
-import { distanceNm, trueCourseDeg, type Position } from "@/engine/core/geometry";
+import { distanceNm, trueCourseDeg, type LonLat, type Position } from "@/engine/core/geometry";
 import { distanceToRingNm } from "@/engine/core/polygons";
 
 export const NEARBY_ADVISORY_NM = 100;
@@ -47,25 +47,30 @@ function spanning(nearer: Advisory, other: Advisory): Advisory {
   };
 }
 
-/** A G-AIRMET repeats each area every three hours as it drifts. To a pilot that is one advisory. */
-function joinSnapshots(nearestFirst: NearAdvisory[]): NearAdvisory[] {
-  const joined: NearAdvisory[] = [];
-  const areas: { near: NearAdvisory; middle: Position; starts: string[] }[] = [];
-  for (const near of nearestFirst) {
-    const { advisory } = near;
+/**
+ * A G-AIRMET repeats each area every three hours as it drifts. To a pilot that is one advisory, so it is
+ * given once: as its first snapshot in `list`, over the times and heights of all, and with the outline of each.
+ */
+export function joinSnapshots<T extends { advisory: Advisory }>(list: T[]): (T & { outlines: LonLat[][] })[] {
+  const joined: (T & { outlines: LonLat[][] })[] = [];
+  const areas: { entry: (typeof joined)[number]; middle: Position; starts: string[] }[] = [];
+  for (const given of list) {
+    const { advisory } = given;
     const middle = middleOf(advisory);
     const area = areas.find(
       (each) =>
-        each.near.advisory.title === advisory.title &&
+        each.entry.advisory.title === advisory.title &&
         !each.starts.includes(advisory.validFrom) &&
         distanceNm(each.middle, middle) <= MOST_DRIFT_NM,
     );
     if (area) {
-      area.near.advisory = spanning(area.near.advisory, advisory);
+      area.entry.advisory = spanning(area.entry.advisory, advisory);
+      area.entry.outlines.push(advisory.polygon);
       area.starts.push(advisory.validFrom);
     } else {
-      joined.push(near);
-      if (advisory.kind === "AIRMET") areas.push({ near, middle, starts: [advisory.validFrom] });
+      const entry = { ...given, outlines: [advisory.polygon] };
+      joined.push(entry);
+      if (advisory.kind === "AIRMET") areas.push({ entry, middle, starts: [advisory.validFrom] });
     }
   }
   return joined;

@@ -5,7 +5,7 @@ import type { CellAlerts, StormAlert } from "@/engine/core/storms";
 /** Outlines are simplified, so a place this near to one counts as inside it. */
 const EDGE_SLACK_NM = 0.5;
 
-export interface AlertAtPlace extends StormAlert {
+interface AlertAtPlace extends StormAlert {
   /** False when its outline is missing and only its counties are known. */
   certain: boolean;
 }

@@ -1,9 +1,9 @@
 import { airportWaypoint } from "@/engine/airports/waypoints";
 import type { TripQuestion } from "@/engine/core/assessment";
 import type { Confirmation } from "@/engine/core/pilot";
-import type { Trip, Waypoint } from "@/engine/core/trips";
+import { isStop, type Trip, type Waypoint } from "@/engine/core/trips";
 import { fixRoutes } from "@/engine/decision/advice/fixes";
-import { airportOf, isStop } from "@/engine/decision/plan/planTrip";
+import { airportOf } from "@/engine/decision/plan/planTrip";
 import { loadAirports } from "@/server/airports";
 import type { TripRequest } from "./request";
 import type { StagedWeather } from "./weather";
@@ -32,7 +32,7 @@ export async function questionFor(request: TripRequest, staged: StagedWeather): 
   const trip: Trip = { ...request.trip, waypoints: request.trip.waypoints.map(locate) };
   const route = trip.waypoints.map(({ ident }) => ident);
   const landedAt = trip.waypoints.flatMap((point, index) =>
-    isStop(trip, index)
+    isStop(trip.waypoints, index)
       ? [airportOf(point, airports), airports.find(point.alternateIdent ?? "")].flatMap(
           (airport) => airport?.ident ?? [],
         )

@@ -3,7 +3,7 @@ import type { Position } from "@/engine/core/geometry";
 import { coarsePosition, MAX_AREAS_PER_DEVICE, type PushPlatform } from "@/engine/core/storms";
 import { createAreaIndex, type AreaIndex, type IndexedArea } from "./areaIndex";
 
-export interface AreaRegistration extends Position {
+interface AreaRegistration extends Position {
   areaId: string;
   platform: PushPlatform;
   token: string;

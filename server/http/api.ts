@@ -62,8 +62,8 @@ export function createApi(backend: Backend): Hono {
       }),
     )
     .route("/", aviationRoutes(backend, aviation, models))
-    .route("/", modelRoutes(backend, models))
-    .route("/", forecastRoutes(backend, models))
+    .route("/", modelRoutes(models))
+    .route("/", forecastRoutes(backend))
     .route("/", pirepRoutes(backend))
     .route("/", stormRoutes(backend))
     .all("*", () => refusal(404, "There is no such route."));

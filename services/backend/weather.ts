@@ -1,19 +1,17 @@
 import * as v from "valibot";
-import type { AdvisoryKind, AdvisoryList, Tfr } from "@/engine/core/advisories";
+import { AVIATION_KINDS, type AdvisoryKind, type AdvisoryList } from "@/engine/core/advisories";
 import type { Atis, ChartChoice, ChartImage, NavPoint } from "@/engine/core/aviation";
 import { cellOf, type CellId } from "@/engine/core/cells";
 import type { Located, Metar, Notam, Pirep, Taf } from "@/engine/core/reports";
 import { DAY_MS, MINUTE_MS } from "@/engine/core/time";
 import { keepAreaParts, type AreaWeather } from "@/engine/weather/area";
 import { keepQuietStations } from "@/engine/weather/staleness";
-import { advisoryList, tfr } from "@/schemas/replies/advisories";
+import { advisoryList } from "@/schemas/replies/advisories";
 import { areaWeather } from "@/schemas/replies/area";
 import { atis, chartImage, navPoint } from "@/schemas/replies/aviation";
 import { metar, notam, pirep, taf } from "@/schemas/replies/reports";
 import { apiUrl } from "./connection";
 import type { FeedQuery } from "./request";
-
-const AVIATION_KINDS: readonly AdvisoryKind[] = ["AIRMET", "SIGMET", "CWA"];
 
 /** Sorted, so that the same places share one cached copy and their order gives no route away. */
 function listed(ids: readonly string[]): string {
@@ -55,10 +53,6 @@ export function getAdvisories(kind: AdvisoryKind): FeedQuery<AdvisoryList> {
 /** By `Airport.ident`: closures first, with duplicates merged. */
 export function getNotams(icao: string): FeedQuery<Notam[]> {
   return { path: `/notams?id=${listed([icao])}`, schema: v.array(notam), refreshMs: 5 * MINUTE_MS };
-}
-
-export function getTfrs(): FeedQuery<Tfr[]> {
-  return { path: "/tfrs", schema: v.array(tfr), refreshMs: 5 * MINUTE_MS };
 }
 
 /** Fails as "not-covered" for an airport without D-ATIS. */

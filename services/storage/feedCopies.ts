@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createQueue } from "@/services/queue";
+import { createQueue } from "@/engine/core/queue";
 
 const PREFIX = "cache:";
 /** About a quarter of a browser's storage, and under Android's limit for one row. */

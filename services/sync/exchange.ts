@@ -17,7 +17,7 @@ export interface Replica {
 }
 
 /** Only saves work: a sync from an empty or outdated ledger gives the same records. */
-export type Ledger = Pick<SyncSettings, "merged" | "settled">;
+type Ledger = Pick<SyncSettings, "merged" | "settled">;
 
 export type FileProblem = "damaged" | "newer" | "waiting";
 

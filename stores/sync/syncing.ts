@@ -1,5 +1,6 @@
 import uuid from "react-native-uuid";
 import { createStore } from "zustand/vanilla";
+import { createQueue } from "@/engine/core/queue";
 import type { WebdavAccount } from "@/schemas/forms/webdav";
 import { SyncError, type SyncFailure } from "@/services/sync/cloudFolder";
 import type { FileProblem } from "@/services/sync/exchange";
@@ -16,12 +17,12 @@ export interface SyncStatus {
 
 export const syncStatus = createStore<SyncStatus>(() => ({ running: false, problems: [] }));
 
-let underWay: Promise<unknown> = Promise.resolve();
+const inTurn = createQueue();
 let queuedSync: Promise<boolean> | null = null;
 
 /** Runs one thing at a time, and shows how it went. False when it failed. */
 function attempt(work: () => Promise<FileProblem[]>): Promise<boolean> {
-  const done = underWay.then(async () => {
+  return inTurn(async () => {
     syncStatus.setState({ running: true });
     try {
       syncStatus.setState({ problems: await work(), running: false });
@@ -32,7 +33,6 @@ function attempt(work: () => Promise<FileProblem[]>): Promise<boolean> {
       return false;
     }
   });
-  return (underWay = done);
 }
 
 export function syncNow(): Promise<boolean> {

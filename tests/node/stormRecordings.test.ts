@@ -1,5 +1,3 @@
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
 import { distanceNm } from "@/engine/core/geometry";
 import { distanceToRingNm } from "@/engine/core/polygons";
 import { countyBox } from "@/server/feeds/storms/counties";
@@ -8,13 +6,13 @@ import { readNwsAlerts } from "@/server/feeds/storms/nwsAlerts";
 import { readOutlook } from "@/server/feeds/storms/outlooks";
 import { readStormTracks } from "@/server/feeds/storms/stormTracks";
 import { recordedAlertList } from "@/tests/support/recordedAlerts";
+import { describeRecordings, recorded, recordingPath } from "@/tests/support/recordings";
 
-const RECORDINGS_DIR = process.env.RECORDINGS_DIR;
-const bytes = (name) => readFileSync(join(RECORDINGS_DIR, "general", name));
+const bytes = (name) => recorded(`general/${name}`);
 const text = (name) => bytes(name).toString();
 const countBy = (alerts, kind) => alerts.filter((alert) => alert.kind === kind).length;
 
-(RECORDINGS_DIR ? describe : describe.skip)("real replies", () => {
+describeRecordings("real replies", () => {
   test("a tornado outbreak: polygons, zones, event keys and motion", () => {
     const { alerts, motions } = readNwsAlerts(
       text("nws-alerts/tornado-2021-12-10.json"),
@@ -45,7 +43,7 @@ const countBy = (alerts, kind) => alerts.filter((alert) => alert.kind === kind).
     ["2026-07-15", 76, 17],
   ])("the national list of %s, without its advisories and cancellations", (day, warningCount, watchCount) => {
     const nowMs = Date.parse(`${day}T20:00Z`);
-    const { alerts, unreadCount } = readNwsAlerts(recordedAlertList(RECORDINGS_DIR, day, nowMs), nowMs);
+    const { alerts, unreadCount } = readNwsAlerts(recordedAlertList(recordingPath(), day, nowMs), nowMs);
     expect([countBy(alerts, "warning"), countBy(alerts, "watch"), unreadCount]).toEqual([
       warningCount,
       watchCount,

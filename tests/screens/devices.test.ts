@@ -2,9 +2,6 @@ import { Platform, StyleSheet } from "react-native";
 import { everyRoute, SWEEP_RECORDS } from "@/tests/support/everyRoute";
 import { launchApp, quitApp, startBackend } from "@/tests/support/phone";
 
-// Otherwise Expo puts its own fetch in place of the one that reaches the backend.
-process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
-
 const extras = globalThis.deviceExtras;
 
 async function seed(stores) {

@@ -1,8 +1,5 @@
 import { launchApp, network, startBackend } from "@/tests/support/phone";
 
-// Otherwise Expo puts its own native fetch in place of the one that reaches the backend.
-process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
-
 test("the forecast is in the units chosen, and is still there offline", async () => {
   await startBackend();
   const metric = ({ units }) => units.change({ forecastTemperature: "C", forecastWind: "kmh" });

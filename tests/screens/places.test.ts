@@ -2,9 +2,6 @@ import { readFileSync } from "node:fs";
 import { EXAMPLE_AIRCRAFT } from "@/engine/performance/exampleAircraft";
 import { launchApp, network, startBackend } from "@/tests/support/phone";
 
-// Otherwise Expo puts its own native fetch in place of the one that reaches the backend.
-process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
-
 const trainer = EXAMPLE_AIRCRAFT[1].profile;
 const storedRoutes = () => require("@/stores/records").routes.store.getState().live;
 const identsOf = ({ waypoints }) => waypoints.map(({ ident }) => ident).join(" ");

@@ -1,8 +1,5 @@
 import { launchApp, network, startBackend } from "@/tests/support/phone";
 
-// Otherwise Expo puts its own native fetch in place of the one that reaches the backend.
-process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
-
 const reports = [
   "METAR KDEN 061753Z 27020KT 10SM OVC012 05/02 A2992",
   // Its runways 24 and 33 have true headings of 240 and 330.

@@ -14,13 +14,8 @@ import { ConfirmedAction } from "@/components/ui/ConfirmedAction";
 import { Message } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import type { Saved } from "@/engine/core/records";
-import type { Route, Waypoint } from "@/engine/core/trips";
-import {
-  DEFAULT_GROUND_MIN,
-  isLanding,
-  withPointChanged,
-  withWaypoints,
-} from "@/engine/navigation/routes/editing";
+import { isStop, type Route, type Waypoint } from "@/engine/core/trips";
+import { DEFAULT_GROUND_MIN, withPointChanged, withWaypoints } from "@/engine/navigation/routes/editing";
 import { changeRoute } from "@/hooks/useRoutes";
 
 const VISITS = [
@@ -40,7 +35,7 @@ function PointForm({
   const { id, waypoints } = route;
   const next = waypoints[index + 1];
   const between = index > 0 && next !== undefined;
-  const landing = isLanding(waypoints, index);
+  const landing = isStop(waypoints, index);
 
   const onChange: PointFieldsProps["onChange"] = (change) =>
     changeRoute(id, (latest) => {

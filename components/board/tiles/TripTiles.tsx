@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { TileFace, type Face, type TileProps } from "@/components/board/TileFace";
 import { ADD_A_PLACE } from "@/components/board/useOpenTool";
-import type { Waypoint } from "@/engine/core/trips";
+import { stopsOf, type Waypoint } from "@/engine/core/trips";
 import { ageText, countText, DASH, numberText } from "@/engine/core/wording";
 import { routeLengthNm } from "@/engine/navigation/routes/editing";
 import { useFocusPlace } from "@/hooks/useFocusPlace";
@@ -20,9 +20,7 @@ const MOST_STOPS_NAMED = 4;
 
 /** "KAMW to KIOW", or each stop of a longer day. */
 function stopsText(waypoints: Waypoint[]): string {
-  const stops = waypoints
-    .filter(({ stop }, index) => stop || index === 0 || index === waypoints.length - 1)
-    .map(({ ident }) => ident);
+  const stops = stopsOf(waypoints).map(({ ident }) => ident);
   if (stops.length > MOST_STOPS_NAMED) return `${stops[0]} … ${stops.at(-1)}`;
   return stops.join(stops.length === 2 ? " to " : " ");
 }

@@ -1,15 +1,13 @@
 import type { ReactElement } from "react";
 import { FeedState, SampleOffer } from "@/components/common/FeedState";
 import { AdvisoryRow } from "@/components/hazards/AdvisoryRow";
-import { FoldedRows } from "@/components/hazards/FoldedRows";
-import { PirepRow } from "@/components/hazards/PirepRow";
+import { PirepList } from "@/components/hazards/PirepList";
 import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import { Type } from "@/components/ui/Type";
 import type { Hazard } from "@/engine/core/advisories";
 import type { Position } from "@/engine/core/geometry";
 import type { ModelHazard } from "@/engine/core/models";
-import { countText } from "@/engine/core/wording";
 import { NEARBY_ADVISORY_NM } from "@/engine/weather/nearby";
 import { PIREP_RADIUS_NM, useNearbyAdvisories, useNearbyPireps } from "@/hooks/useHazards";
 
@@ -61,17 +59,7 @@ export function HazardPireps({ hazard, place }: HazardReportsProps): ReactElemen
           const found = pireps.filter((pirep) => pirep[hazard] !== null);
           if (found.length === 0)
             return <Type>No pilot has reported on {hazard} here lately. There may still be some.</Type>;
-          const shownAtFirst = Math.max(PIREPS_AT_FIRST, found.findLastIndex(({ urgent }) => urgent) + 1);
-          return (
-            <FoldedRows
-              key={shownAtFirst}
-              items={found}
-              shownAtFirst={shownAtFirst}
-              title={(count) => `Show ${countText(count, "More Report")}`}
-            >
-              {(pirep) => <PirepRow key={pirep.id} pirep={pirep} />}
-            </FoldedRows>
-          );
+          return <PirepList pireps={found} shownAtFirst={PIREPS_AT_FIRST} />;
         }}
       </FeedState>
     </Section>

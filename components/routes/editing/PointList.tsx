@@ -7,9 +7,9 @@ import { showNotice } from "@/components/ui/Notices";
 import { distanceNm } from "@/engine/core/geometry";
 import { moveItem } from "@/engine/core/lists";
 import type { Saved } from "@/engine/core/records";
-import type { Route, Waypoint } from "@/engine/core/trips";
+import { isStop, type Route, type Waypoint } from "@/engine/core/trips";
 import { durationText, numberText } from "@/engine/core/wording";
-import { isLanding, keepsEveryPoint, withWaypoints } from "@/engine/navigation/routes/editing";
+import { keepsEveryPoint, withWaypoints } from "@/engine/navigation/routes/editing";
 import { changeRoute } from "@/hooks/useRoutes";
 import { windEntryText } from "@/schemas/forms/route";
 import { joinReadings } from "@/utils/unitText";
@@ -85,7 +85,7 @@ const PointRow = memo(function PointRow({
 });
 
 export function PointList({ route: { id, waypoints } }: { route: Saved<Route> }): ReactElement {
-  const offAirport = waypoints.find(({ kind }, index) => isLanding(waypoints, index) && kind !== "airport");
+  const offAirport = waypoints.find(({ kind }, index) => isStop(waypoints, index) && kind !== "airport");
   return (
     <>
       {waypoints.map((point, index) => {

@@ -1,7 +1,7 @@
 import type { Airport } from "@/engine/core/airports";
 import type { FindingItem, TripQuestion } from "@/engine/core/assessment";
 import { cellsAround } from "@/engine/core/cells";
-import type { Trip, Waypoint } from "@/engine/core/trips";
+import { stopsOf, type Trip, type Waypoint } from "@/engine/core/trips";
 import { airportWaypoint } from "@/engine/airports/waypoints";
 import { SEVERITY, mainCheck, type Check } from "@/engine/decision/check";
 import { hasFreshMetar } from "@/engine/decision/evidence/observations";
@@ -9,7 +9,7 @@ import { BORROW_NM, neighboursOf, siteOf } from "@/engine/decision/evidence/stat
 import { isLeg, judgeMovement } from "@/engine/decision/judgeStep";
 import { oncePer } from "@/engine/decision/memo";
 import { timeAlong } from "@/engine/decision/plan/legTime";
-import { isStop, planTrip } from "@/engine/decision/plan/planTrip";
+import { planTrip } from "@/engine/decision/plan/planTrip";
 import type { Plan, PlannedLeg, PlannedMovement } from "@/engine/decision/plan/types";
 import { airportsAlong } from "@/engine/decision/route/airportsAlong";
 import { judgeField } from "@/engine/decision/stop/judgeField";
@@ -68,7 +68,7 @@ function* bestFields<Field extends { airport: Airport; visit: Visit }>(
 function reversed(trip: Trip): Change | null {
   const { waypoints } = trip;
   const [first, last] = [waypoints[0]!, waypoints[waypoints.length - 1]!];
-  const stopsBetween = waypoints.filter((_, index) => isStop(trip, index)).length - 2;
+  const stopsBetween = stopsOf(waypoints).length - 2;
   const round = first?.ident === last?.ident;
   if (waypoints.length < 4 || (!round && stopsBetween < 2)) return null;
   const back = reverseTrip(trip).waypoints;

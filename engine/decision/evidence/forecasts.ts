@@ -26,7 +26,7 @@ function reportOf({ stationId, raw, issuedAt, validFrom, unreadGroups }: Taf): R
 }
 
 /** A station's TAFs as one line of time. Where issues overlap the newest governs, even if it is a cancellation. */
-export const spellsOf = oncePer((tafs: Taf[]): Spell[] => {
+const spellsOf = oncePer((tafs: Taf[]): Spell[] => {
   const stamps = new Set<string | null>();
   const issues = tafs.map((taf) => {
     stamps.add(taf.validFrom).add(taf.validTo);

@@ -8,7 +8,7 @@ import { isObservation, type Evidence } from "./evidence";
 import type { GuidedConditions } from "./forecasts";
 import type { Neighbour } from "./stations";
 
-export const periodOf = ({ report, conditions }: Evidence): TafPeriod | null =>
+const periodOf = ({ report, conditions }: Evidence): TafPeriod | null =>
   report.source === "TAF" ? (conditions as TafPeriod) : null;
 
 export const guidanceStepOf = ({ report, conditions }: Evidence): GuidanceStep | null =>

@@ -98,8 +98,8 @@ function survey(plan: Plan, leg: PlannedLeg): Partial<Record<Topic, Worst>> {
 
   for (const { station, passing } of corridorOf(leg.course, sources.stations).beside) {
     // A stop's own weather is judged at the stop.
-    const isStop = station.stationId === fromId || station.stationId === toId;
-    if (leg.local && !isStop) continue;
+    const atStop = station.stationId === fromId || station.stationId === toId;
+    if (leg.local && !atStop) continue;
     const timeMs = timeAlong(leg, passing.abeamNm);
     const onCourse = passing.distanceNm <= ON_COURSE_NM;
     const limits = nightMatters && isNight(station, timeMs) ? byNight : byDay;
@@ -111,16 +111,16 @@ function survey(plan: Plan, leg: PlannedLeg): Partial<Record<Topic, Worst>> {
         worst[topic] = { sighting: { station, passing, evidence, timeMs }, status, badness, limits };
       };
       const { conditions } = evidence;
-      if (!isStop && phenomenonIn(conditions)?.standing === "fail")
+      if (!atStop && phenomenonIn(conditions)?.standing === "fail")
         note("weather", "fail", -passing.distanceNm);
-      if (vfr && !isStop) {
+      if (vfr && !atStop) {
         const standing = visibilityStanding(conditions, limits.visibility);
         if (standing === "fail" || (onCourse && standing !== "pass"))
           note("visibility", standing, -conditions.visibilitySm!);
       }
       const ceilingFt = ceilingHereFt(evidence);
       if (ceilingFt === null) continue;
-      if (vfr && (!isStop || stricterThanStops)) {
+      if (vfr && (!atStop || stricterThanStops)) {
         const standing = ceilingStanding(ceilingFt, limits.ceiling);
         if (standing === "fail" || (onCourse && standing !== "pass")) note("ceiling", standing, -ceilingFt);
       }

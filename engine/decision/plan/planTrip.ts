@@ -1,7 +1,7 @@
 import type { Airport, AirportIndex } from "@/engine/core/airports";
 import type { TripQuestion } from "@/engine/core/assessment";
 import { HOUR_MS, MINUTE_MS } from "@/engine/core/time";
-import type { FlightRules, Trip, Waypoint } from "@/engine/core/trips";
+import { isStop, type FlightRules, type Waypoint } from "@/engine/core/trips";
 import { sourcesOf } from "@/engine/decision/evidence/sources";
 import { courseBetween } from "@/engine/decision/route/course";
 import { fuelBurnedGal, legalReserveMin } from "@/engine/navigation/fuel";
@@ -23,10 +23,6 @@ const amount = (value: number | undefined): number => (value! > 0 ? Math.min(val
 
 export function airportOf({ kind, ident }: Waypoint, airports: AirportIndex): Airport | null {
   return kind === "airport" ? airports.find(ident) : null;
-}
-
-export function isStop({ waypoints }: Trip, index: number): boolean {
-  return index === 0 || index === waypoints.length - 1 || waypoints[index]?.stop === true;
 }
 
 /** The clock, the tanks and the cabin, as they are carried through the day. */
@@ -112,8 +108,8 @@ function flyLeg(plan: Plan, carried: Carried, index: number, flightHigherFt: num
   return {
     from,
     to,
-    fromStop: isStop(trip, index) ? fromAirport : null,
-    toStop: local || isStop(trip, index + 1) ? toAirport : null,
+    fromStop: isStop(trip.waypoints, index) ? fromAirport : null,
+    toStop: local || isStop(trip.waypoints, index + 1) ? toAirport : null,
     local,
     course,
     rules: from.rules ?? trip.rules,
@@ -185,7 +181,7 @@ export function planTrip(question: TripQuestion): Plan {
   };
   if (trip.waypoints.length === 1) fly(plan, carried, 0, 0);
   for (let fromIndex = 0, toIndex = 1; toIndex < trip.waypoints.length; toIndex++) {
-    if (!isStop(trip, toIndex)) continue;
+    if (!isStop(trip.waypoints, toIndex)) continue;
     fly(plan, carried, fromIndex, toIndex);
     fromIndex = toIndex;
   }

@@ -8,9 +8,7 @@ import { isClose, OBSERVED_AHEAD_MS, tempHigherUpC } from "@/engine/decision/evi
 import type { PlaceWeather } from "@/engine/decision/evidence/placeWeather";
 import { evidenceReceipt, evidenceText } from "@/engine/decision/evidence/receipts";
 import { againstMaximum, shortText, textBeside } from "@/engine/decision/limits";
-import { densityAltitude } from "@/engine/performance/densityAltitude";
-
-const STANDARD_INHG = 29.92;
+import { densityAltitude, STANDARD_INHG } from "@/engine/performance/densityAltitude";
 
 interface Temperature {
   tempC: number;

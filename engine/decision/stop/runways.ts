@@ -1,3 +1,4 @@
+import { endsNamed } from "@/engine/airports/runwayLayout";
 import type { Airport, Runway, RunwayEnd } from "@/engine/core/airports";
 import { wrap180 } from "@/engine/core/angles";
 import type { Receipt } from "@/engine/core/assessment";
@@ -23,18 +24,9 @@ export interface RunwayChoice {
 const NO_ENDS: RunwayEnd[] = [];
 const endListsOf = oncePer((_airport: Airport) => new Map<string, RunwayEnd[]>());
 
-/** "4" and "04" are one end, and a notice for 18 closes 18L too unless the airport has a plain 18. */
-function isClosed({ id }: RunwayEnd, closed: string[], airport: Airport): boolean {
-  const padded = (endId: string): string => endId.replace(/^\d(?!\d)/, "0$&");
-  const name = padded(id);
-  const exists = (endId: string): boolean =>
-    airport.runways.some(({ ends }) => ends.some((end) => padded(end.id) === endId));
-  return closed.some((each) => each === name || (each === name.slice(0, 2) && !exists(each)));
-}
-
 /** Runways are renumbered as the magnetic pole drifts, and the airport data may lag behind the notices. */
 function mayBeRenumbered(closedEnd: string, airport: Airport, usable: readonly RunwayEnd[]): boolean {
-  const listed = airport.runways.some(({ ends }) => ends.some((end) => isClosed(end, [closedEnd], airport)));
+  const listed = endsNamed(airport, [closedEnd]).length > 0;
   const isAlike = ({ id }: RunwayEnd): boolean =>
     Math.abs(wrap180((parseInt(id, 10) - parseInt(closedEnd, 10)) * 10)) <= 10;
   return !listed && usable.some(isAlike);
@@ -47,7 +39,8 @@ function openEnds(airport: Airport, runways: Runway[], closed: string[]): Runway
   for (const runway of runways) key += `|${airport.runways.indexOf(runway)}`;
   let ends = lists.get(key);
   if (!ends) {
-    ends = runways.flatMap((runway) => runway.ends).filter((end) => !isClosed(end, closed, airport));
+    const closedEnds = endsNamed(airport, closed);
+    ends = runways.flatMap((runway) => runway.ends).filter((end) => !closedEnds.includes(end));
     lists.set(key, ends);
   }
   return ends;
@@ -60,11 +53,12 @@ export function chooseRunways(
 ): RunwayChoice {
   if (!airport) return { open: [], usable: [], ends: NO_ENDS, unverified: true };
   const closed = at.closures.ends;
+  const closedEnds = closed.length > 0 ? endsNamed(airport, closed) : NO_ENDS;
   const open = airport.runways.filter(
     ({ surface, helipad, ends }) =>
       surface !== "water" &&
       !helipad &&
-      !(closed.length > 0 && ends.length > 0 && ends.every((end) => isClosed(end, closed, airport))),
+      !(closedEnds.length > 0 && ends.length > 0 && ends.every((end) => closedEnds.includes(end))),
   );
   const possible = open.filter(
     ({ lengthFt, surface }) =>

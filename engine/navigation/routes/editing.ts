@@ -1,19 +1,22 @@
 import { distanceNm } from "@/engine/core/geometry";
-import type { Loads, Route, Trip, Waypoint } from "@/engine/core/trips";
+import {
+  isStop,
+  LOCAL_FLIGHT_MIN,
+  stopsOf,
+  type Loads,
+  type Route,
+  type Trip,
+  type Waypoint,
+} from "@/engine/core/trips";
 import { asDeparture, reverseTrip, withLegSettings } from "@/engine/navigation/reverseTrip";
 
 export const DEFAULT_GROUND_MIN = 30;
-const LOCAL_FLIGHT_MIN = 60;
 const SAME_PLACE_NM = 0.01;
 const MOST_STOPS_NAMED = 5;
 
-export function isLanding(waypoints: readonly Waypoint[], index: number): boolean {
-  return index === 0 || index === waypoints.length - 1 || waypoints[index]?.stop === true;
-}
-
 /** A route's name until the pilot gives it one: "KAMW to KALO", or each stop of a short day. */
 export function automaticName(waypoints: readonly Waypoint[]): string {
-  const stops = waypoints.filter((_, index) => isLanding(waypoints, index)).map(({ ident }) => ident);
+  const stops = stopsOf(waypoints).map(({ ident }) => ident);
   if (stops.length < 2) return `${stops[0] ?? ""} Local`.trim();
   return stops.length > 2 && stops.length <= MOST_STOPS_NAMED
     ? stops.join(" ")
@@ -51,7 +54,7 @@ export function withWaypoints(route: Route, points: readonly Waypoint[]): Route 
   const before = route.waypoints;
   const distinct = points.filter((point, index) => !isSamePoint(point, points[index - 1]));
   const waypoints = distinct.map((point, index) => {
-    const wasFlownOver = before.includes(point) && !isLanding(before, before.indexOf(point));
+    const wasFlownOver = before.includes(point) && !isStop(before, before.indexOf(point));
     const settled = withSettingsFor(before, point, distinct[index + 1]);
     const placed = index === 0 ? asDeparture(settled) : settled;
     return wasFlownOver ? placed : withStopDefaults(placed);

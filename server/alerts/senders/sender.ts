@@ -4,7 +4,7 @@ import type { Settings } from "@/server/backend";
 
 export const SEND_TIMEOUT_MS = 10_000;
 
-export interface Push {
+interface Push {
   message: PushMessage;
   /** The same for all pushes about one event: 32 URL-safe characters. */
   collapseKey: string;

@@ -1,10 +1,9 @@
-import { join } from "node:path";
 import { gzipSync } from "node:zlib";
 import * as v from "valibot";
 import { tripCells } from "@/engine/weather/area";
 import { advisoryList } from "@/schemas/replies/advisories";
 import { scenarioStartMs } from "@/server/standin/scenario";
-import { describeRecordings, recorded } from "@/tests/support/recordings";
+import { describeRecordings, recorded, recordingPath } from "@/tests/support/recordings";
 import { airportsOf, relayOn, tripWeatherFrom } from "@/tests/support/relay";
 import { readBulletins } from "./advisories/bulletins";
 import { loadGairmets } from "./advisories/gairmets";
@@ -18,7 +17,7 @@ const JULY = "aviation/awc-api/2026-07-21T0240Z";
 const JULY_MS = Date.parse("2026-07-21T02:40Z");
 
 function recordedHour(time, scenario = {}) {
-  const recordingDir = join(process.env.RECORDINGS_DIR, `hours/2026-08-22T${time}Z`);
+  const recordingDir = recordingPath(`hours/2026-08-22T${time}Z`);
   const rig = relayOn({ recordingDir, ...scenario });
   rig.nowMs = scenarioStartMs({ recordingDir });
   return rig;

@@ -74,7 +74,7 @@ type Feature = v.InferOutput<typeof featureSchema>;
 type Message = Feature["properties"];
 
 /** The service's own ids are too long for a push's collapse key, and need escaping in a link. */
-export function alertId(nwsId: string): string {
+function alertId(nwsId: string): string {
   return `nws-${createHash("sha256").update(nwsId).digest("hex").slice(0, 16)}`;
 }
 

@@ -16,7 +16,7 @@ const WORLD_WIDTH_M = 2 * Math.PI * 6_378_137;
 const PNG_START = Buffer.from("89504e470d0a1a0a", "hex");
 const PNG_END = Buffer.from("49454e44ae426082", "hex");
 
-export interface TileRequest extends RadarTile {
+interface TileRequest extends RadarTile {
   region: RadarRegion;
   timeMs: number;
   night: boolean;
@@ -33,7 +33,7 @@ const layerPath = (region: RadarRegion): string =>
   `/geoserver/${region}/${region}_bref_qcd/ows?service=WMS&version=1.3.0`;
 
 /** Every instant that the capabilities list, oldest first, spelled as listed. */
-export function readRadarTimes(capabilities: string, nowMs: number): IsoTime[] {
+function readRadarTimes(capabilities: string, nowMs: number): IsoTime[] {
   const listed = /<(?:Dimension|Extent)\b[^>]*name="time"[^>]*>([^<]+)</.exec(capabilities)?.[1] ?? "";
   const times = listed
     .split(",")
@@ -48,7 +48,7 @@ export function readRadarTimes(capabilities: string, nowMs: number): IsoTime[] {
 }
 
 /** The first of each ten minutes, and the newest. Earlier frames keep their place, so caches keep them. */
-export function loopFrames(times: readonly IsoTime[]): IsoTime[] {
+function loopFrames(times: readonly IsoTime[]): IsoTime[] {
   const step = (time: IsoTime | undefined): number => Math.floor(Date.parse(time ?? "") / FRAME_STEP_MS);
   return times
     .filter((time, index) => index === times.length - 1 || step(time) !== step(times[index - 1]))

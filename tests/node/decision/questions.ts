@@ -8,12 +8,12 @@ import { decodeTaf } from "@/engine/weather/taf";
 import { loadAirports } from "@/server/airports";
 
 /** Noon in Iowa. */
-export const NOW_MS = Date.parse("2027-01-06T18:00:00Z");
+const NOW_MS = Date.parse("2027-01-06T18:00:00Z");
 export const inMin = (minutes) => new Date(NOW_MS + minutes * 60_000).toISOString();
 export const airports = loadAirports();
 
 const stamp = (minutes) => `${inMin(minutes).replace(/^.{8}(..)T(..):(..).*/, "$1$2$3")}Z`;
-export const FAIR = "19006KT 10SM CLR";
+const FAIR = "19006KT 10SM CLR";
 export const metar = (id, body = FAIR, { ageMin = 7, temps = "05/M08 A3010" } = {}) =>
   `METAR ${id} ${stamp(-ageMin)} ${body} ${temps}`;
 export const taf = (id, body = "19006KT P6SM SKC") => `TAF ${id} 061720Z 0618/0718 ${body}`;
@@ -69,7 +69,7 @@ export const TRAINER = {
   landingFigures: [],
 };
 
-export const MINIMUMS = {
+const MINIMUMS = {
   name: "Test",
   ceilingFt: 2000,
   visibilitySm: 5,

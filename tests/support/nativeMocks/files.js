@@ -36,7 +36,8 @@ jest.mock("expo-print", () => ({
   printAsync: async ({ html }) => void globalThis.deviceFiles.printed.push(html),
 }));
 
-// The real decoder, loaded by Node itself because it is an ES module.
+// The real decoder, loaded by Node itself. Inside the preset it would see Node's Buffer, which no phone has,
+// and take Expo's UTF-8-only TextDecoder for a full one.
 jest.mock("@exodus/bytes/encoding-browser.js", () =>
   globalThis.process.getBuiltinModule("module").createRequire(`${__dirname}/`)(
     "@exodus/bytes/encoding-lite.js",
