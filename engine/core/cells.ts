@@ -1,7 +1,7 @@
 import { RADIANS_PER_DEGREE, wrap180 } from "./angles";
 import { greatCirclePoints, type Position } from "./geometry";
 
-/** The backend is asked about squares of this size, so that it never learns a position or a route. */
+/** The backend is asked about squares of this size, so that it is not told a position or a path. */
 export const CELL_DEG = 2;
 
 /** A square's south-west corner, as "40_-94". */

@@ -1,6 +1,6 @@
 import type { Position } from "./geometry";
 
-/** About 3 miles: as close as the backend is ever told of a place. */
+/** About 3 miles: as close as the backend is told of a place, but for an alert area. */
 export const FORECAST_STEPS_PER_DEG = 20;
 /** About 15 NM, which is finer than the models' own detail aloft. */
 export const ALOFT_STEPS_PER_DEG = 4;

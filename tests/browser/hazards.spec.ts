@@ -148,3 +148,32 @@ test.describe("without a Flight Service account", () => {
     ).toBeVisible();
   });
 });
+
+test("a G-AIRMET is listed and counted once, however many snapshots it has", TAG, async ({ page }) => {
+  const rows = (title) => page.getByRole("button", { name: new RegExp(`${title} G-AIRMET`) });
+  const duluth = {
+    id: "KDLH",
+    kind: "airport",
+    icao: "KDLH",
+    name: "Duluth",
+    lat: 46.84,
+    lon: -92.2,
+    order: 0,
+  };
+  await seedRecords(page, {
+    favorites: [duluth],
+    tiles: [{ id: "only", tiles: [{ toolId: "advisories", size: "2x1", order: 0 }] }],
+  });
+  await page.goto("/");
+  await expect(page.getByRole("button", { name: /^AIRMETs, SIGMETs, 1,/ })).toBeVisible();
+  for (const path of ["/hazards/advisories", "/hazards/icing"]) {
+    await page.goto(path);
+    await expect(rows("Icing")).toHaveCount(1);
+  }
+  await page.goto("/hazards/turbulence?ident=KASE");
+  await expect(rows("Turbulence")).toHaveCount(1);
+
+  await page.goto("/weather/radar");
+  await page.getByRole("switch", { name: "AIRMETs" }).click();
+  await expect(rows("Icing")).toHaveCount(1);
+});

@@ -1,3 +1,4 @@
+import { createQueue } from "@/engine/core/queue";
 import { HOUR_MS, MINUTE_MS } from "@/engine/core/time";
 import { FeedError, type Backend } from "@/server/backend";
 import { sharedFeed, type SharedFeed } from "@/server/cache/sharedFeed";
@@ -41,12 +42,11 @@ async function* piecesOf(backend: Backend, path: string): AsyncGenerator<Buffer>
 }
 
 /** Bulletins take turns, so that only one is being read at a time. */
-const turns = new WeakMap<Backend, Promise<unknown>>();
+const queues = new WeakMap<Backend, ReturnType<typeof createQueue>>();
 
 function inTurn<T>(backend: Backend, work: () => Promise<T>): Promise<T> {
-  const done = (turns.get(backend) ?? Promise.resolve()).then(work, work);
-  turns.set(backend, done);
-  return done;
+  if (!queues.has(backend)) queues.set(backend, createQueue());
+  return queues.get(backend)!(work);
 }
 
 /** The newest national bulletin of one product, cut down to the rows named. */
