@@ -1,6 +1,6 @@
 import type { LogEntry } from "@/engine/records/logbook/entry";
 import { newEntries, type IdentifiedEntry } from "@/engine/records/logbook/newEntries";
-import { inSlices } from "@/services/inSlices";
+import { inSlices, letTouchesThrough } from "@/services/inSlices";
 import { logEntries } from "./records";
 
 const ENTRIES_PER_WRITE = 200;
@@ -20,7 +20,7 @@ export async function storeEntries(
 ): Promise<number> {
   for (let start = 0; start < entries.length; start += ENTRIES_PER_WRITE) {
     onProgress(start);
-    await new Promise((resume) => setTimeout(resume));
+    await letTouchesThrough();
     if (!(await logEntries.saveAll(entries.slice(start, start + ENTRIES_PER_WRITE)))) return start;
   }
   return entries.length;

@@ -2,6 +2,7 @@ import type * as v from "valibot";
 import type { Stored } from "@/engine/core/records";
 import { checkRecords, readRecordFile } from "@/schemas/records/recordFile";
 import type { SyncSettings } from "@/schemas/records/sync";
+import { letTouchesThrough } from "@/services/inSlices";
 import { SyncError, type CloudFolder } from "./cloudFolder";
 import { digestOf, shardCount, shardFileName, shardFiles, type ShardFile, type Shards } from "./shards";
 
@@ -86,9 +87,6 @@ async function exchangeShard(
   return !unpublished && replaced.length === 0 && files.every(isMerged);
 }
 
-/** Lets a tap through between the shards of a large logbook. */
-const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
-
 async function exchangeCollection(exchange: Exchange, replica: Replica, files: ShardFile[]): Promise<void> {
   const { settled } = exchange.ledger;
   const listingDigest = digestOf(String(files.map(({ name, tag }) => name + tag).sort()));
@@ -102,7 +100,7 @@ async function exchangeCollection(exchange: Exchange, replica: Replica, files: S
     const digest = replica.shards.digest(shard);
     const itsFiles = files.filter((file) => file.shard === shard);
     matched.push((await exchangeShard(exchange, replica, shard, itsFiles)) && digest);
-    if (shard > 0) await breathe();
+    if (shard > 0) await letTouchesThrough();
   }
   if (matched.every((digest, shard) => digest === replica.shards.digest(shard)))
     settled[replica.name] = listingDigest;
