@@ -21,7 +21,7 @@ import { point, toLonLat } from "./shapes";
 
 export const SNAPSHOT_HOURS = [0, 3, 6, 9, 12];
 /** A snapshot is an instant, and its hazards are taken to hold this long on either side. */
-const SNAPSHOT_REACH_MS = 3 * HOUR_MS;
+export const SNAPSHOT_REACH_MS = 3 * HOUR_MS;
 const FORECAST_LENGTH_MS = 12 * HOUR_MS;
 
 /** One hazard at one instant. */
