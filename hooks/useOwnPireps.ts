@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
-import uuid from "react-native-uuid";
 import type { Saved } from "@/engine/core/records";
 import { DAY_MS, toIso } from "@/engine/core/time";
 import type { OwnPirep, PirepContent } from "@/engine/weather/pirepEncoding";
 import { callBackend } from "@/services/backend/request";
+import { newId } from "@/services/newId";
 import { ownPireps } from "@/stores/pirepQueue";
 import { useNow } from "./useNow";
 import { useRecords } from "./useRecords";
@@ -25,7 +25,7 @@ export function useOwnPireps(): Saved<OwnPirep>[] {
 
 /** Queues the form's report. A second press of the same form adds nothing. */
 export function useQueuePirep(): (content: PirepContent, observedAtMs: number) => void {
-  const [id] = useState(() => uuid.v4());
+  const [id] = useState(() => newId());
   const { sample } = useWeatherSource();
   // On a first run only the backend can say that it is a demo, and the report has to know.
   useEffect(() => void callBackend("/health"), []);

@@ -43,6 +43,14 @@
         margin: auto;
         font-family: sans-serif;
       }
+      /* A covered screen keeps its layout, so that going back to it has none to do. */
+      @supports (content-visibility: hidden) {
+        [aria-hidden="true"][style*="display: none"],
+        [inert] {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+      }
       * {
         scrollbar-color: var(--ink) var(--background);
       }

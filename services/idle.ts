@@ -2,3 +2,5 @@
 export async function afterLaunch(): Promise<void> {}
 
 export async function whenIdle(): Promise<void> {}
+
+export async function afterNextFrame(): Promise<void> {}

@@ -15,3 +15,7 @@ const launched = new Promise((resume) => setTimeout(resume, LAUNCH_MS)).then(whe
 export function afterLaunch(): Promise<void> {
   return launched;
 }
+
+export function afterNextFrame(): Promise<void> {
+  return new Promise(requestAnimationFrame).then(whenIdle);
+}

@@ -1,10 +1,10 @@
-import uuid from "react-native-uuid";
 import type * as v from "valibot";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { isTombstone, type RecordStamp, type Saved, type Stored } from "@/engine/core/records";
 import { toIso } from "@/engine/core/time";
 import { checkRecord, FORMAT_VERSION } from "@/schemas/records/stamp";
 import { inSlices } from "@/services/inSlices";
+import { newId } from "@/services/newId";
 import { onWriteElsewhere } from "@/services/storage/otherWindows";
 import {
   collectionPrefix,
@@ -120,7 +120,7 @@ export function createCollection<T extends object>(name: string, schema: v.Gener
   }
 
   /** Later than the version it replaces, so that an edit wins even on a slow clock. */
-  function stamp(id: string = uuid.v4()): RecordStamp {
+  function stamp(id: string = newId()): RecordStamp {
     return { id, updatedAt: toIso(Math.max(Date.now(), updatedAtMs(id) + 1)), formatVersion: FORMAT_VERSION };
   }
 

@@ -15,9 +15,14 @@ async function open(): Promise<void> {
   connection.subscribe(storedConnection.change);
 }
 
+let opened = false;
 let opening: Promise<void> | undefined;
 
 /** The one wait for stored state before the first frame. */
 export function openStores(): Promise<void> {
-  return (opening ??= open());
+  return (opening ??= open().then(() => void (opened = true)));
+}
+
+export function storesAreOpen(): boolean {
+  return opened;
 }

@@ -1,7 +1,8 @@
-import { router, useIsFocused, useSegments } from "expo-router";
-import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { router, useIsFocused } from "expo-router";
+import { use, useEffect, type ReactElement, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, Platform, StyleSheet, View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { WithinTab } from "@/components/ui/focus/ScreenFocus";
 import { IconButton } from "@/components/ui/Icon";
 import { ScrollArea } from "@/components/ui/ScrollArea";
 import { Type } from "@/components/ui/Type";
@@ -16,6 +17,15 @@ export function goBack(): void {
   else router.replace("/");
 }
 
+/** Apart from the frame, so that a change of focus draws nothing again. */
+function WindowTitle({ title }: { title: string }): null {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (Platform.OS === "web" && focused) document.title = title;
+  }, [focused, title]);
+  return null;
+}
+
 interface PageFrameProps {
   title: string;
   /** An `IconButton` for the title bar's right slot. */
@@ -27,13 +37,7 @@ interface PageFrameProps {
 export function PageFrame({ title, action, children }: PageFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { background } = usePalette();
-  const focused = useIsFocused();
-  const segments: string[] = useSegments();
-  const [isTab] = useState(segments[0] === "(tabs)");
-
-  useEffect(() => {
-    if (Platform.OS === "web" && focused) document.title = title;
-  }, [focused, title]);
+  const isTab = use(WithinTab);
 
   const clearOfBars = {
     paddingTop: insets.top,
@@ -44,6 +48,7 @@ export function PageFrame({ title, action, children }: PageFrameProps): ReactEle
 
   return (
     <View role="main" style={[styles.fill, clearOfBars, { backgroundColor: background }]}>
+      <WindowTitle title={title} />
       <View style={styles.titleBar}>
         <View style={styles.slot}>
           {isTab ? null : <IconButton name="arrow-back-ios-new" label="Back" onPress={goBack} />}

@@ -9,6 +9,8 @@ import { GLYPHS } from "./glyphs";
 import { Press, type PressProps } from "./Press";
 
 const MaterialIcons = createIconSet(GLYPHS, "material", materialFont);
+// Or else each icon of the first screen is drawn twice. An icon asks again after a failure.
+MaterialIcons.loadFont().catch(() => {});
 
 export type IconName = keyof typeof GLYPHS;
 

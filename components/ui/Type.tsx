@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 import type { Tone } from "@/theme/palettes";
 import { FONT_FAMILY, type TypeSize } from "@/theme/sizes";
 import { LARGEST_SCALE, TYPE_STYLES } from "@/theme/typeStyles";
@@ -14,6 +14,17 @@ interface TypeProps extends TextProps {
   tabular?: boolean;
 }
 
+const colorStyles: Record<string, TextStyle> = {};
+
+/** A registered style, since a browser would work an inline one out again for each text. */
+function useToneStyle(tone: Tone): TextStyle {
+  return colorStyle(usePalette()[tone]);
+}
+
+function colorStyle(color: string): TextStyle {
+  return (colorStyles[color] ??= StyleSheet.create({ text: { color } }).text);
+}
+
 export function Type({
   size = "body",
   tone = "ink",
@@ -23,7 +34,7 @@ export function Type({
   style,
   ...text
 }: TypeProps): ReactElement {
-  const color = usePalette()[tone];
+  const color = useToneStyle(tone);
   return (
     <Text
       maxFontSizeMultiplier={LARGEST_SCALE[size]}
@@ -31,7 +42,7 @@ export function Type({
       style={[
         styles.base,
         styles[size],
-        { color },
+        color,
         centered && styles.centered,
         underlined && styles.underlined,
         tabular && styles.tabular,
@@ -43,7 +54,7 @@ export function Type({
 
 /** A colored span inside a `Type`. */
 export function Span({ tone, ...text }: TextProps & { tone: Tone }): ReactElement {
-  return <Text {...text} style={{ color: usePalette()[tone] }} />;
+  return <Text {...text} style={useToneStyle(tone)} />;
 }
 
 const styles = StyleSheet.create({

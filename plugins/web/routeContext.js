@@ -2,6 +2,12 @@
 // The board and its layouts come with the entry, so that no request stands between it and the first frame.
 // All other screens are one chunk, fetched once the board is up, so that no press waits for the network.
 import { afterLaunch, whenIdle } from "@/services/idle";
+import { openStores } from "@/stores/launch";
+import { publicAirports } from "@/stores/packs";
+
+// Every verdict waits for these, so they start before the router does.
+void publicAirports.load();
+void openStores();
 
 const first = require.context("../../app", true, /^\.\/(_layout|\(tabs\)\/(_layout|index))\.tsx$/);
 // Each of these imports resolves to everyScreen.js.

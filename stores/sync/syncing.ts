@@ -1,7 +1,7 @@
-import uuid from "react-native-uuid";
 import { createStore } from "zustand/vanilla";
 import { createQueue } from "@/engine/core/queue";
 import type { WebdavAccount } from "@/schemas/forms/webdav";
+import { newId } from "@/services/newId";
 import { SyncError, type SyncFailure } from "@/services/sync/cloudFolder";
 import type { FileProblem } from "@/services/sync/exchange";
 import { keepPassword } from "@/services/sync/password";
@@ -54,7 +54,7 @@ export async function connectCloud(account: WebdavAccount | null): Promise<boole
       cloud: account ? "webdav" : "icloud",
       address: account?.address ?? "",
       username: account?.username ?? "",
-      deviceId: syncSettings.get().deviceId || uuid.v4().slice(0, 8),
+      deviceId: syncSettings.get().deviceId || newId().slice(0, 8),
       lastSyncAt: null,
       merged: {},
       settled: {},

@@ -9,18 +9,19 @@ const DIRECTIONS: Record<string, Direction> = {
 };
 const FIELDS = "input, textarea, select";
 const CONTROLS = `${FIELDS}, button:not(:disabled), [role][tabindex="0"]:not([role="group"], [role="img"])`;
+const COVERED = '[inert], [aria-hidden="true"]';
 const SCROLL_SHARE = 0.6;
 
 function controls(): { element: HTMLElement; box: DOMRect }[] {
   return [...document.querySelectorAll<HTMLElement>(CONTROLS)]
-    .filter((element) => !element.closest('[inert], [aria-hidden="true"], [role="application"]'))
+    .filter((element) => !element.closest(`${COVERED}, [role="application"]`))
     .map((element) => ({ element, box: element.getBoundingClientRect() }))
     .filter(({ box }) => box.height > 0);
 }
 
 function scrollAreaOf(focused: HTMLElement): HTMLElement | undefined {
   const shown = [...document.querySelectorAll<HTMLElement>("[data-scroll-area]")].filter(
-    (area) => area.clientHeight > 0 && !area.closest("[inert]"),
+    (area) => area.clientHeight > 0 && !area.closest(COVERED),
   );
   return shown.findLast((area) => area.contains(focused)) ?? shown.at(-1);
 }
@@ -39,7 +40,7 @@ function move(focused: HTMLElement, direction: Direction): void {
   const all = controls().filter(({ element }) => element !== focused);
   const inside = all.filter(({ element }) => area?.contains(element));
   const view = area?.getBoundingClientRect();
-  if (!focused.matches(`${CONTROLS}, [data-scroll-area] *`) || focused.offsetHeight === 0)
+  if (!focused.matches(`${CONTROLS}, [data-scroll-area] *`) || focused.closest(COVERED))
     return (
       inside.find(({ box }) => box.top >= view!.top && box.top < view!.bottom) ?? all[0]
     )?.element.focus();
