@@ -1,4 +1,5 @@
-import type { Assessment, Finding, Leg, Receipt } from "@/engine/core/assessment";
+import type { Assessment, Finding, Leg, Receipt, TripQuestion } from "@/engine/core/assessment";
+import { HOUR_MS } from "@/engine/core/time";
 import type { Route } from "@/engine/core/trips";
 import { ageText, countText, durationText, numberText, zuluText } from "@/engine/core/wording";
 import { navLog } from "@/engine/decision/briefing/navLog";
@@ -48,9 +49,14 @@ export function measureText({ value, limit, unit }: Finding): string {
   );
 }
 
+/** From 6 hours ahead, a briefing is an outlook (AIM 7-1-5). */
+export function isOutlook({ trip, nowMs }: TripQuestion): boolean {
+  return Date.parse(trip.departureTime) - nowMs >= 6 * HOUR_MS;
+}
+
 export function legWindText({ windDirDeg, windKt, windSource }: Leg): string {
   if (windSource === "none") return "No wind aloft known: timed in still air";
-  return `Wind ${windText({ windDirDeg, windKt, gustKt: null })}, ${windSource === "pilot" ? "typed by you" : "GFS model"}`;
+  return `Wind ${windText({ windDirDeg, windKt, gustKt: null }).toLowerCase()}, ${windSource === "pilot" ? "typed by you" : "GFS model"}`;
 }
 
 export function totalsText({ legs }: Assessment): string {

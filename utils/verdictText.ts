@@ -54,6 +54,11 @@ export function verdictWord({ verdict, complete }: Judged): string {
   return verdict === "caution" && !complete ? "Caution · Incomplete" : VERDICT_WORDS[verdict];
 }
 
+/** For a row whose lead has room for the verdict's one word only. */
+export function incompleteText({ verdict, complete }: Judged): string | false {
+  return verdict === "caution" && !complete && "Incomplete";
+}
+
 export function verdictTone({ verdict }: Judged): VerdictTone {
   return verdict === "go" ? "good" : verdict === "caution" ? "caution" : "bad";
 }

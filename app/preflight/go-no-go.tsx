@@ -129,7 +129,7 @@ function JudgedTrip({ route }: { route: Saved<Route> }): ReactElement {
             ) : null}
           </Section>
           <FindingSection status="pass" assessment={assessment} route={route} firstShown={6} />
-          <NotChecked assessment={assessment} />
+          <NotChecked assessment={assessment} route={route} />
         </>
       ) : null}
     </>

@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: "row" },
   lead: { minWidth: 76, flexShrink: 0, paddingRight: SPACE.small },
   marker: { paddingRight: SPACE.small },
-  wideLead: { minWidth: 96 },
+  wideLead: { minWidth: 100 },
   main: { flex: 1 },
   title: { flexDirection: "row", gap: SPACE.small },
 });

@@ -102,3 +102,11 @@ test("check 8: a briefing is made online, and disabled offline", async ({ page, 
   await expect(button(page, /^Route Briefing/)).toBeDisabled();
   await expect(button(page, /^Full Briefing/)).toBeDisabled();
 });
+
+test("terrain is not checked until it is entered, one press from the verdict", async ({ page }) => {
+  await open(page, "KAMW KALO");
+  await button(page, "Enter the Terrain for KAMW–KALO").click();
+  await page.getByRole("textbox", { name: /Terrain|Elevation/ }).fill("3,200");
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(verdict(page, "No-Go")).toContainText("200 ft below the highest terrain");
+});

@@ -1,9 +1,8 @@
 import type { Leg } from "@/engine/core/assessment";
-import { HOUR_MS } from "@/engine/core/time";
 import { zuluText } from "@/engine/core/wording";
 import { SAMPLE_LABEL } from "@/utils/feedText";
 import { dayText, localAndZuluText } from "@/utils/localTime";
-import { tripTitle } from "@/utils/tripText";
+import { isOutlook, tripTitle } from "@/utils/tripText";
 import { aircraft, notams, pilot, verdict } from "./planSections";
 import { section, type Briefed, type BriefingSection } from "./section";
 import {
@@ -16,7 +15,6 @@ import {
 } from "./weatherSections";
 
 export const BRIEFING_LABEL = "This briefing is supplementary, not an official briefing.";
-const OUTLOOK_FROM_MS = 6 * HOUR_MS;
 
 export type BriefingKind = "route" | "full";
 
@@ -70,9 +68,7 @@ export function makeBriefing(
       ...(sample ? [`${SAMPLE_LABEL}.`] : []),
       BRIEFING_LABEL,
       `${trip.rules}, leaving ${localAndZuluText(departureMs, timeZone, nowMs)}. Made ${dayText(nowMs, "UTC")}, ${zuluText(nowMs)}.`,
-      ...(departureMs - nowMs >= OUTLOOK_FROM_MS
-        ? ["An outlook only: brief again within 6 hours of leaving."]
-        : []),
+      ...(isOutlook(briefed.question) ? ["An outlook only: brief again within 6 hours of leaving."] : []),
     ],
     sections: SECTIONS[kind].map((fill) => fill(briefed)),
     legs: briefed.assessment.legs,

@@ -9,7 +9,7 @@ import type { Assessment, Finding, FindingStatus } from "@/engine/core/assessmen
 import { useNow } from "@/hooks/useNow";
 import { RULE_WIDTH, SPACE } from "@/theme/sizes";
 import { usePalette } from "@/theme/usePalette";
-import { localAndZuluText } from "@/utils/localTime";
+import { clockText, localAndZuluText } from "@/utils/localTime";
 import { measureText, placeOfFinding, sourceText } from "@/utils/tripText";
 import { joinReadings } from "@/utils/unitText";
 import { STATUS_TONES, STATUS_WORDS } from "@/utils/verdictText";
@@ -26,16 +26,19 @@ interface FindingRowProps {
   assessment: Assessment;
   /** Under a heading that already says where and when. */
   placed?: boolean;
+  /** The same finding at later times. */
+  repeats?: Finding[];
 }
 
 /** One line of the verdict. A press opens its receipt. */
-export function FindingRow({ finding, assessment, placed }: FindingRowProps): ReactElement {
+export function FindingRow({ finding, assessment, placed, repeats = [] }: FindingRowProps): ReactElement {
   const nowMs = useNow();
   const [open, setOpen] = useState(false);
   const { status, text } = finding;
   const { place, timeZone } = placeOfFinding(finding, assessment);
   const when = localAndZuluText(Date.parse(finding.time), timeZone, nowMs);
-  const where = place && !placed ? joinReadings(place, when) : "";
+  const again = repeats.map(({ time }) => clockText(Date.parse(time), timeZone)).join(", ");
+  const where = place && !placed ? joinReadings(place, when, again && `Also at ${again}`) : "";
   return (
     <View>
       <ListRow

@@ -1,8 +1,9 @@
+import { router } from "expo-router";
 import { Fragment, type ReactElement } from "react";
 import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import { ShortList } from "@/components/ui/ShortList";
-import type { Assessment, FindingStatus } from "@/engine/core/assessment";
+import type { Assessment, Finding, FindingStatus } from "@/engine/core/assessment";
 import type { Saved } from "@/engine/core/records";
 import type { Route } from "@/engine/core/trips";
 import { FindingRow } from "./FindingRow";
@@ -29,7 +30,13 @@ export function FindingSection({
   route,
   firstShown = Infinity,
 }: FindingSectionProps): ReactElement | null {
-  const all = assessment.findings.filter((finding) => finding.status === status);
+  const found = assessment.findings.filter((finding) => finding.status === status);
+  // An objection in the same words at the same airport is listed once, with its other times.
+  const alike = (finding: Finding): Finding[] =>
+    status === "pass"
+      ? [finding]
+      : found.filter(({ at, text }) => at === finding.at && text === finding.text);
+  const all = found.filter((finding) => alike(finding)[0] === finding);
   if (all.length === 0) return null;
   return (
     <Section caption={CAPTIONS[status]}>
@@ -41,7 +48,7 @@ export function FindingSection({
             const isLastOfItsKind = step && steps.findLastIndex((other) => other?.[0] === step[0]) === index;
             return (
               <Fragment key={`${index} ${finding.item} ${finding.at}`}>
-                <FindingRow finding={finding} assessment={assessment} />
+                <FindingRow finding={finding} repeats={alike(finding).slice(1)} assessment={assessment} />
                 {isLastOfItsKind ? <RemedyAction step={step} /> : null}
               </Fragment>
             );
@@ -63,12 +70,27 @@ export function Concerns(props: Omit<FindingSectionProps, "status">): ReactEleme
   );
 }
 
-export function NotChecked({ assessment }: { assessment: Assessment }): ReactElement {
+export function NotChecked({
+  assessment,
+  route,
+}: Pick<FindingSectionProps, "assessment" | "route">): ReactElement {
+  const withoutTerrain = assessment.legs.findIndex(
+    (_, index) => route.waypoints[index]?.highestTerrainFt === undefined,
+  );
+  const leg = assessment.legs[withoutTerrain];
   return (
     <Section caption="Not Checked">
       {assessment.notChecked.map((line) => (
         <Note key={line} tone="ink" text={line} />
       ))}
+      {leg ? (
+        <RemedyAction
+          step={[
+            `Enter the Terrain for ${leg.from}–${leg.to}`,
+            () => router.push(`/routes/${route.id}/point?index=${withoutTerrain}`),
+          ]}
+        />
+      ) : null}
       <Note text="This is supplementary, not an official briefing. The decision is yours." />
     </Section>
   );

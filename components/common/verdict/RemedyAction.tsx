@@ -38,7 +38,7 @@ export function remedyStep({ finding, assessment, route }: RemedyActionProps): R
       () => router.push({ pathname: "/preflight/observation", params: { ident: finding.at } }),
     ],
     "enter-wind": ["Enter the Wind Aloft", openPlan],
-    "enter-fuel": ["Enter the Fuel on Board", openPlan],
+    "enter-fuel": [`${route.fuelOnBoardGal === undefined ? "Enter" : "Change"} the Fuel on Board`, openPlan],
     "enter-loads": ["Enter the Load", openPlan],
     "enter-temperature": [
       `Enter a Temperature for ${finding.at}`,

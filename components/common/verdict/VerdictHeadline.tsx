@@ -6,6 +6,7 @@ import { Message, Note } from "@/components/ui/Message";
 import { TextAction } from "@/components/ui/TextAction";
 import type { Judgement } from "@/hooks/useJudgement";
 import { useNow } from "@/hooks/useNow";
+import { isOutlook } from "@/utils/tripText";
 import { feedAgeText, feedProblemText, isOldCopy } from "@/utils/feedText";
 import { mainReason, missingItemsText, VERDICT_WORDS, verdictTone } from "@/utils/verdictText";
 
@@ -38,7 +39,7 @@ export function VerdictHeadline({ judgement }: { judgement: Judgement }): ReactE
         tone={verdictTone(assessment)}
         lines={[
           assessment.verdict === "caution" && missing && `Incomplete · missing ${missing}`,
-          !onlyMissing && mainReason(assessment),
+          onlyMissing ? isOutlook(question) && "An outlook: nothing against it yet" : mainReason(assessment),
         ]}
       />
       {metars.data === null ? <Note tone="caution" text={feedProblemText(metars, "the weather")} /> : null}

@@ -93,7 +93,7 @@ export function Advisor({ route, onReplanned }: { route: Saved<Route>; onReplann
             ))}
           </Section>
         ) : null}
-        {assessment ? <NotChecked assessment={assessment} /> : null}
+        {assessment ? <NotChecked assessment={assessment} route={route} /> : null}
       </View>
     </View>
   );

@@ -7,7 +7,7 @@ import type { AltitudeOption } from "@/engine/core/assessment";
 import { durationText, numberText } from "@/engine/core/wording";
 import { useAltitudeOptions } from "@/hooks/useAdvice";
 import { joinReadings } from "@/utils/unitText";
-import { VERDICT_WORDS, verdictTone } from "@/utils/verdictText";
+import { incompleteText, VERDICT_WORDS, verdictTone } from "@/utils/verdictText";
 import type { AdviceProps } from "./FixList";
 
 const FIRST_ALTITUDES = 3;
@@ -45,6 +45,7 @@ export function Altitudes({ question, assessment, onReplan }: AdviceProps): Reac
               title={altitudesText(option.altitudesFt)}
               readings={[
                 joinReadings(
+                  incompleteText(option),
                   durationText(option.eteMin),
                   option.fuelGal !== null && `${numberText(option.fuelGal, 1)} gal`,
                   option.altitudesFt.join() === planned && "As planned",

@@ -14,15 +14,23 @@ import { SPACE } from "@/theme/sizes";
 import { usePalette } from "@/theme/usePalette";
 import { clockText, weekdayText, zoneText } from "@/utils/localTime";
 import { joinReadings } from "@/utils/unitText";
-import { VERDICT_WORDS, verdictTone } from "@/utils/verdictText";
+import { incompleteText, VERDICT_WORDS, verdictTone } from "@/utils/verdictText";
 import type { AdviceProps } from "./FixList";
 
 const FIRST_RUNS = 3;
+const INCOMPLETE_CAUTION = "Caution?";
 const BAR_HEIGHT = 28;
 /** A taller bar is a better hour, so that the strip reads without color. */
-const BAR_SHARES: Record<string, number> = { Go: 1, Caution: 0.6, Outlook: 0.35, "No-Go": 0.12 };
+const BAR_SHARES: Record<string, number> = {
+  Go: 1,
+  Caution: 0.6,
+  [INCOMPLETE_CAUTION]: 0.35,
+  Outlook: 0.35,
+  "No-Go": 0.12,
+};
 
-const wordOf = (hour: DepartureWindow): string => (hour.outlook ? "Outlook" : VERDICT_WORDS[hour.verdict]);
+const wordOf = (hour: DepartureWindow): string =>
+  hour.outlook ? "Outlook" : incompleteText(hour) ? INCOMPLETE_CAUTION : VERDICT_WORDS[hour.verdict];
 const toneOf = (hour: DepartureWindow): Tone => (hour.outlook ? "muted" : verdictTone(hour));
 
 /** Neighbouring hours with the same word. */
@@ -60,7 +68,7 @@ const Hour = memo(function Hour({
     <Press
       role="radio"
       selected={chosen}
-      label={`Leave ${day} ${clock}: ${word}`}
+      label={`Leave ${day} ${clock}: ${word.replace("?", ", incomplete")}`}
       onPress={() => onChoose(departureTime)}
       style={styles.hour}
     >
@@ -96,7 +104,13 @@ function Runs({
               leadTone={toneOf(first)}
               wideLead
               title={`${fromDay} ${clockText(fromMs, timeZone)}${until}`}
-              readings={[joinReadings(`From ${zuluText(fromMs)}`, first.reason)]}
+              readings={[
+                joinReadings(
+                  `From ${zuluText(fromMs)}`,
+                  !first.outlook && incompleteText(first),
+                  first.reason,
+                ),
+              ]}
               onPress={() => onChoose(first.departureTime)}
             />
           );
@@ -140,7 +154,7 @@ export function DepartureHours({
             ))}
           </ScrollView>
           <Runs runs={runsOf(hours)} timeZone={timeZone} onChoose={onChoose} />
-          <Note text="Press an hour to leave then. IMSAFE and your NOTAM confirmation are left out. Outlook means nothing against it yet, but incomplete." />
+          <Note text="Press an hour to leave then. IMSAFE and your NOTAM confirmation are left out. A question mark means incomplete. Outlook means incomplete, with nothing against it yet." />
         </>
       )}
     </Section>
@@ -149,5 +163,5 @@ export function DepartureHours({
 
 const styles = StyleSheet.create({
   strip: { gap: SPACE.hair, paddingVertical: SPACE.small },
-  hour: { minWidth: 58, justifyContent: "flex-end", gap: SPACE.hair },
+  hour: { minWidth: 62, justifyContent: "flex-end", gap: SPACE.hair },
 });

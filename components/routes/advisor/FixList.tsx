@@ -6,7 +6,8 @@ import type { Assessment, TripQuestion } from "@/engine/core/assessment";
 import type { Trip } from "@/engine/core/trips";
 import { useFixes } from "@/hooks/useAdvice";
 import { localAndZuluText } from "@/utils/localTime";
-import { VERDICT_WORDS, verdictTone } from "@/utils/verdictText";
+import { joinReadings } from "@/utils/unitText";
+import { incompleteText, VERDICT_WORDS, verdictTone } from "@/utils/verdictText";
 
 export interface AdviceProps {
   question: TripQuestion;
@@ -36,7 +37,7 @@ export function FixList({ question, assessment, onReplan }: AdviceProps): ReactE
           readings={[
             fix.trip.departureTime !== question.trip.departureTime &&
               localAndZuluText(Date.parse(fix.trip.departureTime), timeZone, question.nowMs),
-            fix.reason && `Still: ${fix.reason}`,
+            joinReadings(incompleteText(fix), fix.reason && `Still: ${fix.reason}`),
           ]}
           onPress={() => onReplan(fix.trip)}
         />

@@ -81,7 +81,7 @@ function MovementStep({
           gallons(fuelGal, kind === "takeoff" ? "on board" : "left"),
         ),
         joinReadings(
-          `Wind ${windText({ windDirDeg: wind?.dirDeg ?? null, windKt: wind?.kt ?? null, gustKt: wind?.gustKt ?? null })}`,
+          `Wind ${windText({ windDirDeg: wind?.dirDeg ?? null, windKt: wind?.kt ?? null, gustKt: wind?.gustKt ?? null }).toLowerCase()}`,
           favoredRunway && `Runway ${favoredRunway}`,
         ),
       ]}
