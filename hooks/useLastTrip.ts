@@ -16,7 +16,7 @@ export interface LastTrip {
   href: string;
 }
 
-export function verdictHref(routeId: string): string {
+function verdictHref(routeId: string): string {
   return routeId === GO_NO_GO_ROUTE_ID ? "/preflight/go-no-go" : `/routes/${routeId}`;
 }
 

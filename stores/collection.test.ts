@@ -152,3 +152,31 @@ test("closed in the middle of a save, the records of one tap are stored together
   }
   expect(textsOf(await relaunch())).toEqual({ a: "first tap", b: "first tap" });
 });
+
+test("a retried save does not overwrite what another tab stored later", async () => {
+  await quitApp();
+  const hear = jest.spyOn(require("@/services/storage/otherWindows"), "onWriteElsewhere");
+  const notes = newNotes();
+  await notes.open();
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error("full")).mockRejectedValueOnce(new Error("full"));
+  expect(await notes.saveAll([{ id: "a", text: "here" }])).toBe(false);
+
+  const later = stored("a", { text: "there", updatedAt: "2099-01-01T00:00:00Z" });
+  await AsyncStorage.multiSet([later]);
+  hear.mock.calls[0][0](later);
+  await new Promise((resume) => notes.store.subscribe(resume));
+  await require("./storageHealth").persist();
+  expect(textsOf(await relaunch())).toEqual({ a: "there" });
+});
+
+test("settings that could not be read are not overwritten with their defaults", async () => {
+  await AsyncStorage.multiSet([stored("only")]);
+  await quitApp();
+  const settings = require("./singleton").createSingleton("notes", v.object({ text: v.string() }), {
+    text: "default",
+  });
+  AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error("disk"));
+  await settings.collection.open();
+  settings.change({ other: 1 });
+  expect(textsOf(await relaunch())).toEqual({ only: "old" });
+});

@@ -13,11 +13,13 @@ import {
   toStoredText,
   type StoredText,
 } from "@/services/storage/recordStorage";
-import { leaveAlone, persist, storageHealth } from "./storageHealth";
+import { dropUnsaved, leaveAlone, persist, storageHealth } from "./storageHealth";
 
 export interface CollectionState<T> {
   /** False until storage has been read: an empty list means nothing before then. */
   opened: boolean;
+  /** The device failed to read it, so it may hold records that are not here. */
+  unreadable?: boolean;
   /** Tombstones included. */
   byId: ReadonlyMap<string, Stored<T>>;
   live: Saved<T>[];
@@ -87,10 +89,11 @@ export function createCollection<T extends object>(name: string, schema: v.Gener
   /** Whatever was saved while they were being read is later, and stands. */
   function holdRead(records: Stored<T>[], opened?: boolean): void {
     const { byId } = store.getState();
-    hold(
-      records.filter(({ id, updatedAt }) => !byId.has(id) || Date.parse(updatedAt) > updatedAtMs(id)),
-      opened,
+    const later = records.filter(
+      ({ id, updatedAt }) => !byId.has(id) || Date.parse(updatedAt) > updatedAtMs(id),
     );
+    dropUnsaved(later.filter(({ id }) => byId.has(id)).map(({ id }) => collectionPrefix(name) + id));
+    hold(later, opened);
   }
 
   async function load(): Promise<void> {
@@ -110,7 +113,7 @@ export function createCollection<T extends object>(name: string, schema: v.Gener
       holdRead(await inSlices(readEntries(await readCollection(name))), true);
     } catch {
       storageHealth.setState(({ unreadable }) => ({ unreadable: [...unreadable, name] }));
-      hold([], true);
+      store.setState({ opened: true, unreadable: true });
     }
   }
 

@@ -17,5 +17,9 @@ export function createSingleton<T extends object>(
 ): Singleton<T> {
   const collection = createCollection(name, schema);
   const get = (): T => collection.get(ONLY_ID) ?? defaults;
-  return { collection, get, change: (fields) => void collection.save({ ...get(), ...fields }, ONLY_ID) };
+  function change(fields: Partial<T>): void {
+    // The defaults would be written over the fields that could not be read.
+    if (!collection.store.getState().unreadable) collection.save({ ...get(), ...fields }, ONLY_ID);
+  }
+  return { collection, get, change };
 }

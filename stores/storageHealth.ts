@@ -31,6 +31,12 @@ export function leaveAlone(keys: string[]): void {
   if (keys.length > 0) storageHealth.setState({ newer: [...newerKeys] });
 }
 
+/** Another tab has stored later versions of these, which a retry must not overwrite. */
+export function dropUnsaved(keys: string[]): void {
+  const dropped = keys.filter((key) => unsaved.delete(key));
+  if (dropped.length > 0) void persist();
+}
+
 async function writeUnsaved(): Promise<boolean> {
   const batch = [...unsaved];
   try {

@@ -2,14 +2,13 @@ import { Redirect, router } from "expo-router";
 import type { ReactElement } from "react";
 import { FormActions } from "@/components/common/FormActions";
 import { goBack, Page } from "@/components/common/Page";
+import { RULES } from "@/components/routes/editing/LegFields";
 import { Choices } from "@/components/ui/Choices";
 import { Field } from "@/components/ui/Field";
 import { TextAction } from "@/components/ui/TextAction";
 import { useForm } from "@/hooks/useForm";
 import { saveGoNoGoTrip, useGoNoGoTrip } from "@/hooks/useGoNoGoTrip";
 import { quickFlightForm } from "@/schemas/forms/quickFlight";
-
-const RULES = ["VFR", "IFR"].map((rules) => ({ value: rules, title: rules }));
 
 export default function QuickFlightScreen(): ReactElement {
   const route = useGoNoGoTrip();
@@ -24,7 +23,7 @@ export default function QuickFlightScreen(): ReactElement {
   const local = route.waypoints.length === 1;
   return (
     <Page title="The Flight">
-      <Choices
+      <Choices<string>
         caption="Rules"
         options={RULES}
         value={form.typed.rules}

@@ -3,7 +3,7 @@ import { greatCirclePoints, type LonLat, type Position } from "@/engine/core/geo
 import { distanceToRingNm } from "@/engine/core/polygons";
 import { feedProblem, HAZARD_COPY_MS } from "@/engine/decision/freshness";
 
-export const AROUND_NM = 50;
+const AROUND_NM = 50;
 const PATH_STEP_NM = 25;
 
 export interface Hazard {
@@ -15,7 +15,7 @@ export interface Hazard {
   severe: boolean;
 }
 
-export function pathPoints(waypoints: readonly Position[]): Position[] {
+function pathPoints(waypoints: readonly Position[]): Position[] {
   return waypoints.flatMap((to, index) => greatCirclePoints(waypoints[index - 1] ?? to, to, PATH_STEP_NM));
 }
 

@@ -1,7 +1,7 @@
 import type { Leg } from "@/engine/core/assessment";
 
 /** Null where a leg cannot be flown, or there is no aircraft to burn the fuel. */
-export interface LogFigures {
+interface LogFigures {
   distanceNm: number;
   eteMin: number | null;
   fuelGal: number | null;
