@@ -9,9 +9,13 @@ export function whenIdle(): Promise<void> {
   });
 }
 
-const launched = new Promise((resume) => setTimeout(resume, LAUNCH_MS)).then(whenIdle);
+// A link to any other screen fetches the second chunk at once, and that screen may rely on the background work.
+const launched =
+  location.pathname === "/"
+    ? new Promise((resume) => setTimeout(resume, LAUNCH_MS)).then(whenIdle)
+    : Promise.resolve();
 
-/** Waits until the first screen has had the network and the CPU to itself. */
+/** Waits until the board has had the network and the CPU to itself. */
 export function afterLaunch(): Promise<void> {
   return launched;
 }
