@@ -2,7 +2,7 @@ import { PublicSans_400Regular } from "@expo-google-fonts/public-sans/400Regular
 import { loadAsync, useFonts } from "expo-font";
 import { DarkTheme, Stack, ThemeProvider, type ErrorBoundaryProps } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
-import { lazy, Suspense, useEffect, useMemo, type ReactElement } from "react";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { CrashPage } from "@/components/common/CrashPage";
 import { ScreenDistance } from "@/components/common/ScreenDistance";
 import { useArrowKeys } from "@/components/ui/focus/useArrowKeys";
@@ -14,16 +14,27 @@ import { PALETTES, type PaletteName } from "@/theme/palettes";
 import { FONT_FAMILY } from "@/theme/sizes";
 import { PaletteChoice } from "@/theme/usePalette";
 
-const BackgroundWork = lazy(async () => {
-  await afterLaunch();
-  return { default: (await import("@/components/common/BackgroundWork")).BackgroundWork };
-});
-
+const RETRY_MS = 5_000;
 const FONTS = { [FONT_FAMILY]: PublicSans_400Regular };
 
 void SplashScreen.preventAutoHideAsync();
 // Asked for now, the font arrives while the first screen is being built. `useFonts` reports a failure.
 loadAsync(FONTS).catch(() => {});
+
+/** Not `lazy`: React holds back what has suspended for 300 ms, and a push in that time would be missed. */
+function LaterWork(): ReactElement | null {
+  const [work, setWork] = useState<ReactElement | null>(null);
+  useEffect(() => {
+    // A failed download must not take the board away.
+    const load = (): void =>
+      void import("@/components/common/BackgroundWork").then(
+        ({ BackgroundWork }) => setWork(<BackgroundWork />),
+        () => setTimeout(load, RETRY_MS),
+      );
+    void afterLaunch().then(load);
+  }, []);
+  return work;
+}
 
 function useChosenPalette(): PaletteName {
   const { nightMode, inverted } = useAppearance();
@@ -62,9 +73,7 @@ export default function RootLayout(): ReactElement | null {
         </ScreenDistance>
       </ThemeProvider>
       <Notices />
-      <Suspense>
-        <BackgroundWork />
-      </Suspense>
+      <LaterWork />
     </PaletteChoice>
   );
 }
