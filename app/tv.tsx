@@ -20,11 +20,11 @@ import { TextAction } from "@/components/ui/TextAction";
 import type { Airport } from "@/engine/core/airports";
 import { positionAlong } from "@/engine/core/geometry";
 import type { Favorite } from "@/engine/core/records";
-import { pickNewFavorite } from "@/hooks/pickPlace";
-import { refocusScreen, useFocusAirport, useFocusPlace, type Place } from "@/hooks/useFocusPlace";
-import { useForecast } from "@/hooks/useForecast";
-import { useRadarItems } from "@/hooks/useRadar";
-import { useStationObservation } from "@/hooks/useStation";
+import { pickNewFavorite } from "@/hooks/places/pickPlace";
+import { refocusScreen, useFocusAirport, useFocusPlace, type Place } from "@/hooks/places/useFocusPlace";
+import { useForecast } from "@/hooks/weather/useForecast";
+import { useRadarItems } from "@/hooks/weather/useRadar";
+import { useStationObservation } from "@/hooks/weather/useStation";
 import { SPACE, WIDE_WIDTH } from "@/theme/sizes";
 
 const PANES = ["Board", "Station", "Forecast", "Radar"].map((title) => ({ title, value: title }));

@@ -90,7 +90,7 @@ test("a record of a newer format is reported, and no save or removal writes over
   expect(textsOf(notes)).toEqual({ a: "old" });
   expect(health()).toMatchObject({ newer: [key], damaged: [] });
 
-  require("@/hooks/useStorageHealth").dismissReadProblems();
+  require("@/hooks/shell/useStorageHealth").dismissReadProblems();
   await notes.saveAll(["a", "b"].map((id) => ({ id, text: "edited" })));
   notes.remove("b");
   expect(health().newer).toEqual([key]);

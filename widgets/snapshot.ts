@@ -4,7 +4,7 @@ import { MINUTE_MS } from "@/engine/core/time";
 import { DASH, zuluText } from "@/engine/core/wording";
 import { isStale, STALE_AFTER_MIN } from "@/engine/weather/staleness";
 import { PALETTES, type Palette, type Tone } from "@/theme/palettes";
-import { ceilingText, metarLabel, summaryText, visibilityText, windText } from "@/utils/reportText";
+import { ceilingText, metarLabel, summaryText, visibilityText, windText } from "@/utils/weather/reportText";
 import { spoken } from "@/utils/speech";
 import { joinReadings } from "@/utils/unitText";
 

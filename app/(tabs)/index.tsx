@@ -6,7 +6,7 @@ import { tapFeedback } from "@/components/ui/haptics";
 import { IconButton } from "@/components/ui/Icon";
 import { Message } from "@/components/ui/Message";
 import { ScrollArea } from "@/components/ui/ScrollArea";
-import { useLiveWeatherProbe } from "@/hooks/useLiveWeatherProbe";
+import { useLiveWeatherProbe } from "@/hooks/shell/useLiveWeatherProbe";
 import { WIDE_WIDTH } from "@/theme/sizes";
 
 const BoardEditor = lazy(async () => ({

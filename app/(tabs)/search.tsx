@@ -4,8 +4,8 @@ import { PageFrame } from "@/components/common/Page";
 import { PlaceFinder } from "@/components/search/PlaceFinder";
 import { IconButton } from "@/components/ui/Icon";
 import type { Place } from "@/engine/airports/places";
-import { useFavorites } from "@/hooks/useFavorites";
-import { placeParams } from "@/hooks/useFocusPlace";
+import { useFavorites } from "@/hooks/places/useFavorites";
+import { placeParams } from "@/hooks/places/useFocusPlace";
 
 function openPlace(place: Place): void {
   if (place.icao) router.push(`/station/${place.icao}`);

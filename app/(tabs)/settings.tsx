@@ -5,7 +5,7 @@ import { Page } from "@/components/common/Page";
 import { Section } from "@/components/ui/Section";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TextAction } from "@/components/ui/TextAction";
-import { changeAppearance, useAppearance } from "@/hooks/useSettings";
+import { changeAppearance, useAppearance } from "@/hooks/shell/useSettings";
 
 export default function SettingsScreen(): ReactElement {
   const { inverted, followsSystem, nightMode } = useAppearance();

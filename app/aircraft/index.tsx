@@ -6,9 +6,9 @@ import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { EXAMPLE_AIRCRAFT } from "@/engine/performance/exampleAircraft";
-import { useAircraftProfiles } from "@/hooks/useAircraft";
-import { changeRoute, useRoute } from "@/hooks/useRoutes";
-import { aircraftFiguresText } from "@/utils/aircraftText";
+import { useAircraftProfiles } from "@/hooks/trips/useAircraft";
+import { changeRoute, useRoute } from "@/hooks/trips/useRoutes";
+import { aircraftFiguresText } from "@/utils/trips/aircraftText";
 
 /** With `?route=`, a press chooses that route's aircraft instead of opening the profile. */
 export default function AircraftListScreen(): ReactElement {

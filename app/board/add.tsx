@@ -5,7 +5,7 @@ import { useTiles } from "@/components/board/useBoard";
 import { goBack, Page } from "@/components/common/Page";
 import { Message } from "@/components/ui/Message";
 import { showNotice } from "@/components/ui/Notices";
-import { saveTiles } from "@/hooks/useTileLayout";
+import { saveTiles } from "@/hooks/shell/useTileLayout";
 
 export default function AddTileScreen(): ReactElement {
   const tiles = useTiles();

@@ -10,11 +10,11 @@ import { Note } from "@/components/ui/Message";
 import { wrap360 } from "@/engine/core/angles";
 import { directionText } from "@/engine/core/wording";
 import { variationDeg } from "@/engine/navigation/variation";
-import { useFocusAirport } from "@/hooks/useFocusPlace";
+import { useFocusAirport } from "@/hooks/places/useFocusPlace";
 import { useForm } from "@/hooks/useForm";
 import { useNow } from "@/hooks/useNow";
-import { useChosenUnits } from "@/hooks/useSettings";
-import { useStationObservation } from "@/hooks/useStation";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
+import { useStationObservation } from "@/hooks/weather/useStation";
 import { crosswindForm, VARIABLE } from "@/schemas/forms/calculators";
 import { SPEED_UNITS } from "@/utils/unitText";
 

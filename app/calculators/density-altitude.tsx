@@ -8,10 +8,10 @@ import { Note } from "@/components/ui/Message";
 import { HPA_PER_INHG } from "@/engine/core/units";
 import { numberText } from "@/engine/core/wording";
 import { densityAltitude } from "@/engine/performance/densityAltitude";
-import { useFocusAirport } from "@/hooks/useFocusPlace";
+import { useFocusAirport } from "@/hooks/places/useFocusPlace";
 import { useForm } from "@/hooks/useForm";
-import { useChosenUnits } from "@/hooks/useSettings";
-import { useStationObservation } from "@/hooks/useStation";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
+import { useStationObservation } from "@/hooks/weather/useStation";
 import { densityAltitudeForms } from "@/schemas/forms/calculators";
 
 function densityAnswer(field: Parameters<typeof densityAltitude>[0], stale: boolean): AnswerText {

@@ -13,9 +13,9 @@ import type { AircraftProfile, HandbookFigure } from "@/engine/core/aircraft";
 import type { Saved } from "@/engine/core/records";
 import { pressureAltitudeFt } from "@/engine/performance/densityAltitude";
 import { handbookDistances } from "@/engine/performance/handbook";
-import { useFocusAirport } from "@/hooks/useFocusPlace";
+import { useFocusAirport } from "@/hooks/places/useFocusPlace";
 import { useForm } from "@/hooks/useForm";
-import { useStationObservation } from "@/hooks/useStation";
+import { useStationObservation } from "@/hooks/weather/useStation";
 import { toldForms } from "@/schemas/forms/calculators";
 
 const heaviest = (figures: HandbookFigure[]): string =>

@@ -12,12 +12,12 @@ import { Column, Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { stopsAround } from "@/engine/navigation/timedFlight";
-import { useAircraft } from "@/hooks/useAircraft";
-import { useAirport } from "@/hooks/useAirports";
-import { useFlightTimer } from "@/hooks/useFlightTimer";
-import { useFocusAirport } from "@/hooks/useFocusPlace";
-import { useLastTrip } from "@/hooks/useLastTrip";
-import { useScreenAwake } from "@/hooks/useScreenAwake";
+import { useAircraft } from "@/hooks/trips/useAircraft";
+import { useAirport } from "@/hooks/places/useAirports";
+import { useFlightTimer } from "@/hooks/pilot/useFlightTimer";
+import { useFocusAirport } from "@/hooks/places/useFocusPlace";
+import { useLastTrip } from "@/hooks/trips/useLastTrip";
+import { useScreenAwake } from "@/hooks/shell/useScreenAwake";
 import type { FlightTimer } from "@/schemas/records/logbook";
 
 function Dashboard({ timer }: { timer: FlightTimer }): ReactElement {

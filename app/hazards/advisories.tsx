@@ -10,8 +10,8 @@ import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 
 import { NEARBY_ADVISORY_NM, type NearAdvisory } from "@/engine/weather/nearby";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
-import { useNearbyAdvisories, type NearbyAdvisories } from "@/hooks/useHazards";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
+import { useNearbyAdvisories, type NearbyAdvisories } from "@/hooks/weather/useHazards";
 
 const row = (near: NearAdvisory): ReactElement => <AdvisoryRow key={near.advisory.id} {...near} />;
 

@@ -9,8 +9,8 @@ import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import { ValuePicker } from "@/components/ui/ValuePicker";
 import { CHART_HOURS, type ChartChoice } from "@/engine/core/aviation";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
-import { useGraphicalForecast } from "@/hooks/useGraphicalForecast";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
+import { useGraphicalForecast } from "@/hooks/weather/useGraphicalForecast";
 
 const PRODUCTS = [
   { value: "clouds", title: "Clouds" },

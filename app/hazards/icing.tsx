@@ -6,8 +6,8 @@ import { FreezingLevel } from "@/components/hazards/aloft/FreezingLevel";
 import { HazardAdvisories, HazardPireps } from "@/components/hazards/aloft/HazardReports";
 import { ModelLevels } from "@/components/hazards/aloft/ModelLevels";
 import { HazardTabs } from "@/components/hazards/HazardTabs";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
-import { useWindsAloft } from "@/hooks/useWindsAloft";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
+import { useWindsAloft } from "@/hooks/weather/useWindsAloft";
 
 export default function IcingScreen(): ReactElement {
   const place = useFocusPlace();

@@ -4,7 +4,7 @@ import { PlaceRow } from "@/components/common/PlaceRow";
 import { HazardTabs } from "@/components/hazards/HazardTabs";
 import { NotamList } from "@/components/hazards/NotamList";
 import { Message, Note } from "@/components/ui/Message";
-import { useFocusAirport, useFocusPlace } from "@/hooks/useFocusPlace";
+import { useFocusAirport, useFocusPlace } from "@/hooks/places/useFocusPlace";
 
 export default function NotamsScreen(): ReactElement {
   const place = useFocusPlace();

@@ -11,8 +11,8 @@ import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
 import type { Pirep } from "@/engine/core/reports";
 import type { Near } from "@/engine/weather/nearby";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
-import { PIREP_RADIUS_NM, useNearbyPireps } from "@/hooks/useHazards";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
+import { PIREP_RADIUS_NM, useNearbyPireps } from "@/hooks/weather/useHazards";
 
 const SHOWN_AT_FIRST = 15;
 

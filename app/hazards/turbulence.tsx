@@ -4,7 +4,7 @@ import { PlaceRow } from "@/components/common/PlaceRow";
 import { HazardAdvisories, HazardPireps } from "@/components/hazards/aloft/HazardReports";
 import { ModelLevels } from "@/components/hazards/aloft/ModelLevels";
 import { HazardTabs } from "@/components/hazards/HazardTabs";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
 
 export default function TurbulenceScreen(): ReactElement {
   const place = useFocusPlace();

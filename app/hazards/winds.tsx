@@ -4,8 +4,8 @@ import { Page } from "@/components/common/Page";
 import { PlaceRow } from "@/components/common/PlaceRow";
 import { WindLevels } from "@/components/hazards/aloft/WindLevels";
 import { HazardTabs } from "@/components/hazards/HazardTabs";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
-import { useWindsAloft } from "@/hooks/useWindsAloft";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
+import { useWindsAloft } from "@/hooks/weather/useWindsAloft";
 
 export default function WindsScreen(): ReactElement {
   const place = useFocusPlace();

@@ -5,8 +5,14 @@ import { EntryForm } from "@/components/logbook/EntryForm";
 import { ConfirmedAction } from "@/components/ui/ConfirmedAction";
 import { Message } from "@/components/ui/Message";
 import type { LogEntry } from "@/engine/records/logbook/entry";
-import { clearTimer, useFlightTimer } from "@/hooks/useFlightTimer";
-import { localDate, removeLogEntry, saveLogEntry, useLogEntries, useLogEntry } from "@/hooks/useLogbook";
+import { clearTimer, useFlightTimer } from "@/hooks/pilot/useFlightTimer";
+import {
+  localDate,
+  removeLogEntry,
+  saveLogEntry,
+  useLogEntries,
+  useLogEntry,
+} from "@/hooks/pilot/useLogbook";
 
 const OPENING = <Message text="Opening the logbook…" />;
 const showLogbook = (): void => router.dismissTo("/logbook");

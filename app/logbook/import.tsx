@@ -7,7 +7,7 @@ import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
 import { countText, numberText } from "@/engine/core/wording";
-import { MAX_LOGBOOK_MB, useLogbookImport, type ImportStep } from "@/hooks/useLogbookFiles";
+import { MAX_LOGBOOK_MB, useLogbookImport, type ImportStep } from "@/hooks/pilot/useLogbookFiles";
 
 function Step({ state }: { state: ImportStep }): ReactElement {
   switch (state.step) {

@@ -12,8 +12,8 @@ import { TextAction } from "@/components/ui/TextAction";
 import type { Saved } from "@/engine/core/records";
 import type { LogEntry } from "@/engine/records/logbook/entry";
 import { newestFirst } from "@/engine/records/logbook/totals";
-import { useLogEntries } from "@/hooks/useLogbook";
-import { exportLogbook } from "@/hooks/useLogbookFiles";
+import { useLogEntries } from "@/hooks/pilot/useLogbook";
+import { exportLogbook } from "@/hooks/pilot/useLogbookFiles";
 
 type Entries = Saved<LogEntry>[];
 

@@ -7,7 +7,7 @@ import { Choices } from "@/components/ui/Choices";
 import { Field } from "@/components/ui/Field";
 import { TextAction } from "@/components/ui/TextAction";
 import { useForm } from "@/hooks/useForm";
-import { saveGoNoGoTrip, useGoNoGoTrip } from "@/hooks/useGoNoGoTrip";
+import { saveGoNoGoTrip, useGoNoGoTrip } from "@/hooks/trips/useGoNoGoTrip";
 import { quickFlightForm } from "@/schemas/forms/quickFlight";
 
 export default function QuickFlightScreen(): ReactElement {

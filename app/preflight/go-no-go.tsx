@@ -23,11 +23,11 @@ import {
   saveGoNoGoTrip,
   startNewTrip,
   useGoNoGoTrip,
-} from "@/hooks/useGoNoGoTrip";
-import { useJudgement } from "@/hooks/useJudgement";
-import { useRememberAsLastTrip } from "@/hooks/useLastTrip";
+} from "@/hooks/trips/useGoNoGoTrip";
+import { useJudgement } from "@/hooks/trips/useJudgement";
+import { useRememberAsLastTrip } from "@/hooks/trips/useLastTrip";
 import { useNow } from "@/hooks/useNow";
-import { saveRoute } from "@/hooks/useRoutes";
+import { saveRoute } from "@/hooks/trips/useRoutes";
 import { localAndZuluText } from "@/utils/localTime";
 import { joinReadings } from "@/utils/unitText";
 

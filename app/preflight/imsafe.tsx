@@ -9,9 +9,9 @@ import { Type } from "@/components/ui/Type";
 import { IMSAFE_ITEMS, type ImsafeCheck, type ImsafeItem } from "@/engine/core/pilot";
 import { toIso } from "@/engine/core/time";
 import { useNow, weatherNowMs } from "@/hooks/useNow";
-import { saveImsafe, useImsafe } from "@/hooks/usePilotChecks";
+import { saveImsafe, useImsafe } from "@/hooks/pilot/usePilotChecks";
 import { SPACE } from "@/theme/sizes";
-import { currentAnswers, imsafeSummary } from "@/utils/imsafeText";
+import { currentAnswers, imsafeSummary } from "@/utils/trips/imsafeText";
 
 const QUESTIONS: Record<ImsafeItem, [title: string, question: string]> = {
   illness: ["Illness", "Do you have any symptom that could affect your flying?"],

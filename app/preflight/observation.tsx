@@ -10,10 +10,10 @@ import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
 import { MINUTE_MS, toIso } from "@/engine/core/time";
 import { ageText } from "@/engine/core/wording";
-import { useFocusAirport } from "@/hooks/useFocusPlace";
+import { useFocusAirport } from "@/hooks/places/useFocusPlace";
 import { useForm } from "@/hooks/useForm";
 import { useNow, weatherNowMs } from "@/hooks/useNow";
-import { removeObservation, saveObservation, useObservation } from "@/hooks/usePilotChecks";
+import { removeObservation, saveObservation, useObservation } from "@/hooks/pilot/usePilotChecks";
 import { observationForm } from "@/schemas/forms/observation";
 
 const BLANK = {

@@ -13,11 +13,11 @@ import type { Route, Waypoint } from "@/engine/core/trips";
 import { countText, numberText } from "@/engine/core/wording";
 import { routeLengthNm } from "@/engine/navigation/routes/editing";
 import { routeText } from "@/engine/navigation/routes/routeText";
-import { pickPlace } from "@/hooks/pickPlace";
-import { createRoute, importRoutes } from "@/hooks/routeActions";
-import { useAircraft } from "@/hooks/useAircraft";
-import { useRouteEntry } from "@/hooks/useRouteEntry";
-import { useRoutes } from "@/hooks/useRoutes";
+import { pickPlace } from "@/hooks/places/pickPlace";
+import { createRoute, importRoutes } from "@/hooks/trips/routeActions";
+import { useAircraft } from "@/hooks/trips/useAircraft";
+import { useRouteEntry } from "@/hooks/trips/useRouteEntry";
+import { useRoutes } from "@/hooks/trips/useRoutes";
 import { joinReadings } from "@/utils/unitText";
 
 const NO_POINTS: Waypoint[] = [];

@@ -7,7 +7,7 @@ import { Message, Note } from "@/components/ui/Message";
 import { showNotice } from "@/components/ui/Notices";
 import { ScrollList } from "@/components/ui/ScrollArea";
 import type { Place } from "@/engine/airports/places";
-import { moveFavorite, toggleFavorite, useFavorites } from "@/hooks/useFavorites";
+import { moveFavorite, toggleFavorite, useFavorites } from "@/hooks/places/useFavorites";
 
 function remove(place: Place): void {
   toggleFavorite(place);

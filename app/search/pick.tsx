@@ -3,8 +3,8 @@ import { useEffect, useRef, type ReactElement } from "react";
 import { goBack, PageFrame } from "@/components/common/Page";
 import { PlaceFinder } from "@/components/search/PlaceFinder";
 import type { Place } from "@/engine/airports/places";
-import { answerPick } from "@/hooks/pickPlace";
-import { addFavorite } from "@/hooks/useFavorites";
+import { answerPick } from "@/hooks/places/pickPlace";
+import { addFavorite } from "@/hooks/places/useFavorites";
 
 export default function PickPlaceScreen(): ReactElement {
   const { title = "Add an Airport or Place", only } = useLocalSearchParams<{

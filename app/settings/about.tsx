@@ -6,8 +6,8 @@ import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
 import { countText } from "@/engine/core/wording";
-import { useAirportDataDate } from "@/hooks/useAirports";
-import { useSetAsideRecords } from "@/hooks/useSetAsideRecords";
+import { useAirportDataDate } from "@/hooks/places/useAirports";
+import { useSetAsideRecords } from "@/hooks/shell/useSetAsideRecords";
 
 const TOPICS = {
   Safety:

@@ -7,7 +7,7 @@ import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
 import { placeId, placeTitle } from "@/engine/airports/places";
 import { MAX_AREAS_PER_DEVICE } from "@/engine/core/storms";
-import { pickPlace } from "@/hooks/pickPlace";
+import { pickPlace } from "@/hooks/places/pickPlace";
 import {
   addAlertArea,
   askForNotifications,
@@ -17,9 +17,9 @@ import {
   sendSampleWarning,
   useAlertAreas,
   type PushProblem,
-} from "@/hooks/useAlertAreas";
-import { useFavorites } from "@/hooks/useFavorites";
-import { useWeatherSource } from "@/hooks/useSettings";
+} from "@/hooks/weather/useAlertAreas";
+import { useFavorites } from "@/hooks/places/useFavorites";
+import { useWeatherSource } from "@/hooks/shell/useSettings";
 
 const PROBLEMS: Record<PushProblem, string> = {
   unreachable: "The server could not be reached.",

@@ -7,7 +7,7 @@ import { showNotice } from "@/components/ui/Notices";
 import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { useForm } from "@/hooks/useForm";
-import { chooseBackendAddress, chooseSampleWeather, useWeatherSource } from "@/hooks/useSettings";
+import { chooseBackendAddress, chooseSampleWeather, useWeatherSource } from "@/hooks/shell/useSettings";
 import { backendAddressForm } from "@/schemas/forms/backendAddress";
 
 export default function WeatherSourceScreen(): ReactElement {

@@ -3,7 +3,7 @@ import { Page } from "@/components/common/Page";
 import { BackupSection } from "@/components/settings/sync/BackupSection";
 import { CloudForm } from "@/components/settings/sync/CloudForm";
 import { SyncState } from "@/components/settings/sync/SyncState";
-import { useSync } from "@/hooks/useSync";
+import { useSync } from "@/hooks/shell/useSync";
 
 export default function SyncScreen(): ReactElement {
   const sync = useSync();

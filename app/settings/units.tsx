@@ -3,7 +3,7 @@ import { Page } from "@/components/common/Page";
 import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import { ValuePicker } from "@/components/ui/ValuePicker";
-import { changeUnits, useChosenUnits } from "@/hooks/useSettings";
+import { changeUnits, useChosenUnits } from "@/hooks/shell/useSettings";
 
 const TEMPERATURES = [
   { value: "C", title: "Celsius" },

@@ -12,8 +12,8 @@ import { PresentHeadline } from "@/components/forecast/PresentHeadline";
 import { Message } from "@/components/ui/Message";
 import { Row } from "@/components/ui/Row";
 import { TextAction } from "@/components/ui/TextAction";
-import { placeParams, useFocusPlace } from "@/hooks/useFocusPlace";
-import { useForecast } from "@/hooks/useForecast";
+import { placeParams, useFocusPlace } from "@/hooks/places/useFocusPlace";
+import { useForecast } from "@/hooks/weather/useForecast";
 
 export default function ForecastScreen(): ReactElement {
   const place = useFocusPlace();

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Page } from "@/components/common/Page";
 import { PlaceRow } from "@/components/common/PlaceRow";
 import { NearbyStations } from "@/components/station/NearbyStations";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
 
 const MOST_SHOWN = 20;
 

@@ -10,9 +10,9 @@ import { RadarMap } from "@/components/radar/RadarMap";
 import { RadarSwitches } from "@/components/radar/RadarSwitches";
 import { positionAlong } from "@/engine/core/geometry";
 import { countText } from "@/engine/core/wording";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
-import { useRadarItems, useStormMotions } from "@/hooks/useRadar";
-import { motionText } from "@/utils/stormText";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
+import { useRadarItems, useStormMotions } from "@/hooks/weather/useRadar";
+import { motionText } from "@/utils/weather/stormText";
 
 const OPENING_RADIUS_NM = 80;
 

@@ -6,9 +6,9 @@ import { Message } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { placeId } from "@/engine/airports/places";
-import { pickNewFavorite } from "@/hooks/pickPlace";
-import { useFavorites } from "@/hooks/useFavorites";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
+import { pickNewFavorite } from "@/hooks/places/pickPlace";
+import { useFavorites } from "@/hooks/places/useFavorites";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
 
 export default function WarningsScreen(): ReactElement {
   const focus = useFocusPlace();

@@ -3,7 +3,7 @@ import { Headline } from "@/components/ui/Headline";
 import { Type } from "@/components/ui/Type";
 import type { AircraftProfile } from "@/engine/core/aircraft";
 import type { Balance } from "@/engine/performance/balance";
-import { balancePointText, balanceProblemText, isOverweight } from "@/utils/aircraftText";
+import { balancePointText, balanceProblemText, isOverweight } from "@/utils/trips/aircraftText";
 
 export interface LoadedFlight {
   takeoff: Balance;

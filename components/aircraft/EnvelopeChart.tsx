@@ -7,7 +7,7 @@ import { numberText } from "@/engine/core/wording";
 import type { Balance } from "@/engine/performance/balance";
 import { FONT_FAMILY, RULE_WIDTH, SPACE, TYPE_SIZES } from "@/theme/sizes";
 import { usePalette } from "@/theme/usePalette";
-import { balancePointText } from "@/utils/aircraftText";
+import { balancePointText } from "@/utils/trips/aircraftText";
 import { spoken } from "@/utils/speech";
 
 const HEIGHT = 220;

@@ -14,7 +14,7 @@ import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
 import { moveItem } from "@/engine/core/lists";
 import { nextTileSize, tileIndexAt } from "@/engine/records/tiles";
-import { saveTiles } from "@/hooks/useTileLayout";
+import { saveTiles } from "@/hooks/shell/useTileLayout";
 import { RULE_WIDTH, SPACE, WIDE_WIDTH } from "@/theme/sizes";
 import { usePalette } from "@/theme/usePalette";
 import { TILE_PADDING } from "./TileFace";

@@ -1,8 +1,8 @@
 import type { ComponentType, ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { pickNewFavorite } from "@/hooks/pickPlace";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
-import { useIsSettled } from "@/hooks/useLaunch";
+import { pickNewFavorite } from "@/hooks/places/pickPlace";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
+import { useIsSettled } from "@/hooks/shell/useLaunch";
 import { TileFace, type TileProps } from "./TileFace";
 import { DashboardTile, LogbookTile } from "./tiles/FlyingTiles";
 import { AdvisoriesTile, PirepsTile, WarningsTile } from "./tiles/HazardTiles";

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { placeTiles, type PlacedTile, type Tile } from "@/engine/records/tiles";
-import { useSavedTiles } from "@/hooks/useTileLayout";
+import { useSavedTiles } from "@/hooks/shell/useTileLayout";
 import { SPACE, WIDE_WIDTH } from "@/theme/sizes";
 import type { TileProps } from "./TileFace";
 import { DEFAULT_TILES, isToolId, type ToolId } from "./tools";

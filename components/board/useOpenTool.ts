@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useChosenAircraft } from "@/components/calculators/AircraftChoice";
-import { pickNewFavorite } from "@/hooks/pickPlace";
-import { useFocusAirport, useFocusPlace } from "@/hooks/useFocusPlace";
-import { useRoutes } from "@/hooks/useRoutes";
+import { pickNewFavorite } from "@/hooks/places/pickPlace";
+import { useFocusAirport, useFocusPlace } from "@/hooks/places/useFocusPlace";
+import { useRoutes } from "@/hooks/trips/useRoutes";
 import { TOOLS, type ToolId } from "./tools";
 
 export const ADD_A_PLACE = "Add an airport or place";

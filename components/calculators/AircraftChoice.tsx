@@ -4,7 +4,7 @@ import { Choices } from "@/components/ui/Choices";
 import { Note } from "@/components/ui/Message";
 import type { AircraftProfile } from "@/engine/core/aircraft";
 import type { Saved } from "@/engine/core/records";
-import { useAircraftProfiles } from "@/hooks/useAircraft";
+import { useAircraftProfiles } from "@/hooks/trips/useAircraft";
 
 const useChoice = create<{ id: string | null }>(() => ({ id: null }));
 

@@ -4,9 +4,9 @@ import { Note } from "@/components/ui/Message";
 import { TextAction } from "@/components/ui/TextAction";
 import type { Airport } from "@/engine/core/airports";
 import { useNow } from "@/hooks/useNow";
-import type { StationObservation } from "@/hooks/useStation";
+import type { StationObservation } from "@/hooks/weather/useStation";
 import { feedProblemText } from "@/utils/feedText";
-import { observedText } from "@/utils/reportText";
+import { observedText } from "@/utils/weather/reportText";
 
 export const STALE_WARNING = "From a stale METAR";
 

@@ -1,7 +1,7 @@
 import type { FieldLook } from "@/components/common/FieldPairs";
 import type { Units } from "@/engine/core/records";
 import { celsiusToFahrenheit, fahrenheitToCelsius } from "@/engine/core/units";
-import { useChosenUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
 
 interface TemperatureField {
   unit: Units["reportTemperature"];

@@ -1,7 +1,7 @@
-import { useAutoSync } from "@/hooks/useAutoSync";
-import { useGlanceUpdates } from "@/hooks/useGlanceUpdates";
-import { usePirepDelivery } from "@/hooks/usePirepDelivery";
-import { usePushMessages } from "@/hooks/usePushMessages";
+import { useAutoSync } from "@/hooks/shell/useAutoSync";
+import { useGlanceUpdates } from "@/hooks/glance/useGlanceUpdates";
+import { usePirepDelivery } from "@/hooks/pilot/usePirepDelivery";
+import { usePushMessages } from "@/hooks/weather/usePushMessages";
 
 /** What goes on whichever screen is open. It is loaded after the first frame. */
 export function BackgroundWork(): null {

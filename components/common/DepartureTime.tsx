@@ -7,7 +7,7 @@ import { Row } from "@/components/ui/Row";
 import { TextAction } from "@/components/ui/TextAction";
 import { DAY_MS, MINUTE_MS, toIso } from "@/engine/core/time";
 import type { Route } from "@/engine/core/trips";
-import { useAirport } from "@/hooks/useAirports";
+import { useAirport } from "@/hooks/places/useAirports";
 import { useNow } from "@/hooks/useNow";
 import { clockText, localAndZuluText, weekdayText, zoneText } from "@/utils/localTime";
 import { readTypedTime, wallDayMs, type ClockKind } from "@/utils/typedTime";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { IconButton } from "@/components/ui/Icon";
 import { airportPlace, type Place } from "@/engine/airports/places";
 import type { Airport } from "@/engine/core/airports";
-import { toggleFavorite, useIsFavorite } from "@/hooks/useFavorites";
+import { toggleFavorite, useIsFavorite } from "@/hooks/places/useFavorites";
 
 /** For the title bar's right slot. */
 export function FavoriteStar({ place: shown }: { place: Place | Airport }): ReactElement {

@@ -3,7 +3,7 @@ import { Message, Note } from "@/components/ui/Message";
 import { TextAction } from "@/components/ui/TextAction";
 import type { Feed } from "@/engine/core/feed";
 import { useNow } from "@/hooks/useNow";
-import { chooseSampleWeather, useWeatherSource } from "@/hooks/useSettings";
+import { chooseSampleWeather, useWeatherSource } from "@/hooks/shell/useSettings";
 import { feedAgeText, feedProblemText, isOldCopy } from "@/utils/feedText";
 
 interface FeedStateProps<T> {

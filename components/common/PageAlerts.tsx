@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
 import { countText } from "@/engine/core/wording";
-import { useWeatherSource } from "@/hooks/useSettings";
-import { dismissReadProblems, retrySaving, useStorageHealth } from "@/hooks/useStorageHealth";
+import { useWeatherSource } from "@/hooks/shell/useSettings";
+import { dismissReadProblems, retrySaving, useStorageHealth } from "@/hooks/shell/useStorageHealth";
 import { READABLE_WIDTH, SPACE } from "@/theme/sizes";
 import { SAMPLE_LABEL } from "@/utils/feedText";
 

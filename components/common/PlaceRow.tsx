@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { Reading } from "@/components/ui/Reading";
 import { TextAction } from "@/components/ui/TextAction";
 import { placeTitle } from "@/engine/airports/places";
-import { pickPlace } from "@/hooks/pickPlace";
-import { refocusScreen, useFocusPlace } from "@/hooks/useFocusPlace";
+import { pickPlace } from "@/hooks/places/pickPlace";
+import { refocusScreen, useFocusPlace } from "@/hooks/places/useFocusPlace";
 
 interface PlaceRowProps {
   caption?: string;

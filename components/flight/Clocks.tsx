@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Type } from "@/components/ui/Type";
 import { zuluText } from "@/engine/core/wording";
-import { elapsedMs, useDeviceClock } from "@/hooks/useFlightTimer";
+import { elapsedMs, useDeviceClock } from "@/hooks/pilot/useFlightTimer";
 import { useNow } from "@/hooks/useNow";
 import type { FlightTimer } from "@/schemas/records/logbook";
 import type { Tone } from "@/theme/palettes";

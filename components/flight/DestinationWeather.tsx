@@ -5,8 +5,8 @@ import { Press } from "@/components/ui/Press";
 import { Type } from "@/components/ui/Type";
 import type { Airport } from "@/engine/core/airports";
 import { useNow } from "@/hooks/useNow";
-import { useChosenUnits } from "@/hooks/useSettings";
-import { useStationObservation } from "@/hooks/useStation";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
+import { useStationObservation } from "@/hooks/weather/useStation";
 import { feedProblemText } from "@/utils/feedText";
 import {
   ceilingText,
@@ -16,7 +16,7 @@ import {
   visibilityText,
   weatherText,
   windText,
-} from "@/utils/reportText";
+} from "@/utils/weather/reportText";
 import { joinReadings, pressureText } from "@/utils/unitText";
 
 export function DestinationWeather({ airport }: { airport: Airport }): ReactElement {

@@ -5,7 +5,7 @@ import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
 import type { Leg } from "@/engine/core/assessment";
 import { directionText, durationText, numberText } from "@/engine/core/wording";
-import { showLeg } from "@/hooks/useFlightTimer";
+import { showLeg } from "@/hooks/pilot/useFlightTimer";
 import { joinReadings } from "@/utils/unitText";
 
 /** The app does not follow the aircraft, so the pilot steps through the legs. */

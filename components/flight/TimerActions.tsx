@@ -7,8 +7,8 @@ import { TextAction } from "@/components/ui/TextAction";
 import type { Position } from "@/engine/core/geometry";
 import { timedFigures } from "@/engine/navigation/timedFlight";
 import type { LogEntry } from "@/engine/records/logbook/entry";
-import { clearTimer, resumeTimer, startTimer, stopTimer } from "@/hooks/useFlightTimer";
-import { localDate } from "@/hooks/useLogbook";
+import { clearTimer, resumeTimer, startTimer, stopTimer } from "@/hooks/pilot/useFlightTimer";
+import { localDate } from "@/hooks/pilot/useLogbook";
 import type { FlightTimer } from "@/schemas/records/logbook";
 import { SPACE } from "@/theme/sizes";
 

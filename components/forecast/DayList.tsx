@@ -7,7 +7,7 @@ import type { Forecast } from "@/engine/core/forecast";
 import { DASH } from "@/engine/core/wording";
 import { tenDays, type OutlookDay } from "@/engine/weather/everyday/tenDays";
 import { useNow } from "@/hooks/useNow";
-import { useChosenUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
 import { weekdayText } from "@/utils/localTime";
 import { joinReadings, speedText, temperatureText } from "@/utils/unitText";
 import { localDateOf, percentText } from "./forecastText";

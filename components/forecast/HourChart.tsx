@@ -3,7 +3,7 @@ import { LineChart } from "@/components/charts/LineChart";
 import { Section } from "@/components/ui/Section";
 import type { ForecastHour } from "@/engine/core/forecast";
 import { HOUR_MS } from "@/engine/core/time";
-import { useChosenUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
 import { clockText, weekdayText } from "@/utils/localTime";
 import { temperatureText } from "@/utils/unitText";
 import { evenTimesMs } from "./forecastText";

@@ -9,7 +9,7 @@ import { HOUR_MS } from "@/engine/core/time";
 import { DASH } from "@/engine/core/wording";
 import { comingHours, isSunDown } from "@/engine/weather/everyday/present";
 import { useNow } from "@/hooks/useNow";
-import { useChosenUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
 import { clockText, dayText, zoneText } from "@/utils/localTime";
 import { joinReadings, temperatureText } from "@/utils/unitText";
 import { breezeText, percentText } from "./forecastText";

@@ -9,7 +9,7 @@ import { minutesSince } from "@/engine/core/time";
 import { DASH, durationText, numberText } from "@/engine/core/wording";
 import { presentWeather, pressureTrend } from "@/engine/weather/everyday/present";
 import { useNow } from "@/hooks/useNow";
-import { useChosenUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
 import { clockText, wallClock } from "@/utils/localTime";
 import { pressureText } from "@/utils/unitText";
 import { breezeText, evenTimesMs, localDateOf, percentText } from "./forecastText";

@@ -5,7 +5,7 @@ import type { Forecast } from "@/engine/core/forecast";
 import { feelsLikeC, isSunDown, presentWeather } from "@/engine/weather/everyday/present";
 import { tenDays } from "@/engine/weather/everyday/tenDays";
 import { useNow } from "@/hooks/useNow";
-import { useChosenUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
 import { temperatureText } from "@/utils/unitText";
 import { localDateOf } from "./forecastText";
 import { summaryIcon } from "./summaryIcon";

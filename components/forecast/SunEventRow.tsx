@@ -7,7 +7,7 @@ import type { Forecast } from "@/engine/core/forecast";
 import { ICON_SIZES } from "@/theme/sizes";
 import { usePalette } from "@/theme/usePalette";
 import { clockText } from "@/utils/localTime";
-import { capitalized } from "@/utils/reportText";
+import { capitalized } from "@/utils/weather/reportText";
 
 const DRAWINGS = { sunrise: Sunrise, sunset: Sunset };
 

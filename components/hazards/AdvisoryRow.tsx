@@ -4,7 +4,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { numberText } from "@/engine/core/wording";
 import type { NearAdvisory } from "@/engine/weather/nearby";
 import { useNow } from "@/hooks/useNow";
-import { HAZARD_TITLES, heightsText, zuluDayText } from "@/utils/hazardText";
+import { HAZARD_TITLES, heightsText, zuluDayText } from "@/utils/weather/hazardText";
 import { joinReadings } from "@/utils/unitText";
 
 /** Opens the advisory's text. */

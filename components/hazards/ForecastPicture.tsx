@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Message } from "@/components/ui/Message";
 import { TextAction } from "@/components/ui/TextAction";
-import type { ChartPicture } from "@/hooks/useGraphicalForecast";
+import type { ChartPicture } from "@/hooks/weather/useGraphicalForecast";
 import { usePalette, usePaletteName } from "@/theme/usePalette";
 
 /** The charts are mostly white, which would light up a dark cockpit. */

@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { Choices } from "@/components/ui/Choices";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
-import { useNearbyAdvisories } from "@/hooks/useHazards";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
+import { useNearbyAdvisories } from "@/hooks/weather/useHazards";
 
 const TITLES = {
   pireps: "PIREPs",

@@ -9,8 +9,8 @@ import type { Notam } from "@/engine/core/reports";
 import { countText } from "@/engine/core/wording";
 import { isClosure, notamEffectAt, orderNotams } from "@/engine/weather/notam";
 import { useNow } from "@/hooks/useNow";
-import { useNotams } from "@/hooks/useStation";
-import { zuluDayText } from "@/utils/hazardText";
+import { useNotams } from "@/hooks/weather/useStation";
+import { zuluDayText } from "@/utils/weather/hazardText";
 import { joinReadings } from "@/utils/unitText";
 import { FoldedRows } from "./FoldedRows";
 

@@ -13,10 +13,10 @@ import {
   type OwnPirep,
 } from "@/engine/weather/pirepEncoding";
 import { useNow } from "@/hooks/useNow";
-import { removeOwnPirep, useOwnPireps } from "@/hooks/useOwnPireps";
-import { useWeatherSource } from "@/hooks/useSettings";
+import { removeOwnPirep, useOwnPireps } from "@/hooks/pilot/useOwnPireps";
+import { useWeatherSource } from "@/hooks/shell/useSettings";
 import type { Tone } from "@/theme/palettes";
-import { pirepReadOut } from "@/utils/pirepText";
+import { pirepReadOut } from "@/utils/weather/pirepText";
 
 type Status = [title: string, tone: Tone, reason: string];
 

@@ -5,7 +5,7 @@ import { ageText, numberText } from "@/engine/core/wording";
 import type { Near } from "@/engine/weather/nearby";
 import { intensityRank } from "@/engine/weather/pirep";
 import { useNow } from "@/hooks/useNow";
-import { offsetText, pirepTitle } from "@/utils/hazardText";
+import { offsetText, pirepTitle } from "@/utils/weather/hazardText";
 import { joinReadings } from "@/utils/unitText";
 
 export function PirepRow({ pirep }: { pirep: Near<Pirep> }): ReactElement {

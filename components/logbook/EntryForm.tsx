@@ -12,7 +12,7 @@ import {
   type TypedEntry,
 } from "@/engine/records/logbook/entry";
 import { useForm } from "@/hooks/useForm";
-import { localDate } from "@/hooks/useLogbook";
+import { localDate } from "@/hooks/pilot/useLogbook";
 import { logEntryForm } from "@/schemas/forms/logEntry";
 
 const HOURS = { keypad: "figures", unit: "h" } as const;

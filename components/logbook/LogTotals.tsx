@@ -6,7 +6,7 @@ import { Row } from "@/components/ui/Row";
 import { countText, numberText } from "@/engine/core/wording";
 import type { LogEntry } from "@/engine/records/logbook/entry";
 import { logTotals } from "@/engine/records/logbook/totals";
-import { localDate } from "@/hooks/useLogbook";
+import { localDate } from "@/hooks/pilot/useLogbook";
 import { hoursText } from "@/utils/logbookText";
 
 const PERIODS = [

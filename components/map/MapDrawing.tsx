@@ -1,7 +1,7 @@
 import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/Icon";
-import { useMapAirports } from "@/hooks/useMapAirports";
+import { useMapAirports } from "@/hooks/places/useMapAirports";
 import { usePalette } from "@/theme/usePalette";
 import { fitCamera, positionAt, windowRadiusNm, zoomed, type Camera, type Size } from "./camera";
 import { GestureSurface } from "./GestureSurface";

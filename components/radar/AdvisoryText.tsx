@@ -6,8 +6,8 @@ import { Type } from "@/components/ui/Type";
 import type { Advisory } from "@/engine/core/advisories";
 import { useNow } from "@/hooks/useNow";
 import { SPACE } from "@/theme/sizes";
-import { heightsText } from "@/utils/hazardText";
-import { inForceText, unwrapped } from "@/utils/stormText";
+import { heightsText } from "@/utils/weather/hazardText";
+import { inForceText, unwrapped } from "@/utils/weather/stormText";
 import { joinReadings } from "@/utils/unitText";
 import { OVERLAYS } from "./overlays";
 

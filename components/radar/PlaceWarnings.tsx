@@ -7,9 +7,9 @@ import { Type } from "@/components/ui/Type";
 import { placeTitle, type Place } from "@/engine/airports/places";
 import { countText } from "@/engine/core/wording";
 import { useNow } from "@/hooks/useNow";
-import { useWarnings } from "@/hooks/useWarnings";
+import { useWarnings } from "@/hooks/weather/useWarnings";
 import { isOldCopy } from "@/utils/feedText";
-import { inForceText } from "@/utils/stormText";
+import { inForceText } from "@/utils/weather/stormText";
 import { openAdvisory, OVERLAYS } from "./overlays";
 
 export function PlaceWarnings({

@@ -4,8 +4,8 @@ import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { useNow } from "@/hooks/useNow";
-import type { RadarItem } from "@/hooks/useRadar";
-import { inForceText } from "@/utils/stormText";
+import type { RadarItem } from "@/hooks/weather/useRadar";
+import { inForceText } from "@/utils/weather/stormText";
 import { openAdvisory, OVERLAYS } from "./overlays";
 
 const ROWS_AT_A_TIME = 12;

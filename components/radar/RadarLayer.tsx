@@ -14,7 +14,7 @@ import {
   type RadarTile,
 } from "@/engine/weather/radar";
 import { useNow } from "@/hooks/useNow";
-import { radarTileUrl } from "@/hooks/useRadar";
+import { radarTileUrl } from "@/hooks/weather/useRadar";
 import { usePalette, usePaletteName } from "@/theme/usePalette";
 
 const HATCH_PT = 9;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Choices } from "@/components/ui/Choices";
 import { Section } from "@/components/ui/Section";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { chooseOutlookDay, showOnRadar, useRadarChoices, type RadarOverlay } from "@/hooks/useRadar";
+import { chooseOutlookDay, showOnRadar, useRadarChoices, type RadarOverlay } from "@/hooks/weather/useRadar";
 import { OVERLAYS } from "./overlays";
 
 const SWITCHES = [

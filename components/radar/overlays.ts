@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { MapArea, MapLine } from "@/components/map/shapes";
 import { positionAlong } from "@/engine/core/geometry";
 import type { StormMotion } from "@/engine/core/storms";
-import type { RadarItem, RadarOverlay } from "@/hooks/useRadar";
+import type { RadarItem, RadarOverlay } from "@/hooks/weather/useRadar";
 import type { Tone } from "@/theme/palettes";
 
 /** The weather service's alerts are solid lines, and the aviation and forecast products are dashed. */

@@ -5,7 +5,7 @@ import { Message } from "@/components/ui/Message";
 import { TextAction } from "@/components/ui/TextAction";
 import type { Saved } from "@/engine/core/records";
 import type { Route } from "@/engine/core/trips";
-import { useRoute } from "@/hooks/useRoutes";
+import { useRoute } from "@/hooks/trips/useRoutes";
 
 interface RoutePageProps extends Pick<ComponentProps<typeof Page>, "wide" | "scrollRef"> {
   action?(route: Saved<Route>): ReactNode;

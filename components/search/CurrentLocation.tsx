@@ -3,7 +3,7 @@ import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import type { Place } from "@/engine/airports/places";
-import type { Locating } from "@/hooks/usePlaceSearch";
+import type { Locating } from "@/hooks/places/usePlaceSearch";
 import { PlaceResult } from "./PlaceResult";
 
 const PROBLEMS = {

@@ -4,7 +4,7 @@ import { Choices } from "@/components/ui/Choices";
 import { Note } from "@/components/ui/Message";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { MAX_ALERT_RADIUS_MI } from "@/engine/core/storms";
-import { changeAlerts, type AlertAreaState } from "@/hooks/useAlertAreas";
+import { changeAlerts, type AlertAreaState } from "@/hooks/weather/useAlertAreas";
 import { SPACE } from "@/theme/sizes";
 
 const RADII = [1, 10, 25, MAX_ALERT_RADIUS_MI].map((radiusMi) => ({

@@ -4,7 +4,7 @@ import { Page } from "@/components/common/Page";
 import { Message } from "@/components/ui/Message";
 import { TextAction } from "@/components/ui/TextAction";
 import type { Airport } from "@/engine/core/airports";
-import { useAirport } from "@/hooks/useAirports";
+import { useAirport } from "@/hooks/places/useAirports";
 
 interface AirportPageProps {
   /** Follows the airport's id in the title. */

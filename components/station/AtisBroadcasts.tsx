@@ -8,8 +8,8 @@ import type { Airport } from "@/engine/core/airports";
 import type { Atis } from "@/engine/core/aviation";
 import { isStale } from "@/engine/weather/staleness";
 import { useNow } from "@/hooks/useNow";
-import { useAtis } from "@/hooks/useStation";
-import { observedText } from "@/utils/reportText";
+import { useAtis } from "@/hooks/weather/useStation";
+import { observedText } from "@/utils/weather/reportText";
 import { joinReadings } from "@/utils/unitText";
 
 const CAPTIONS = { combined: "ATIS", arrival: "Arrival ATIS", departure: "Departure ATIS" };

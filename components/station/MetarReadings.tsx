@@ -5,7 +5,7 @@ import { Column, Row } from "@/components/ui/Row";
 import type { Metar } from "@/engine/core/reports";
 import { DASH, directionText } from "@/engine/core/wording";
 import { useNow } from "@/hooks/useNow";
-import { useChosenUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
 import {
   ceilingText,
   metarLabel,
@@ -14,7 +14,7 @@ import {
   visibilityText,
   weatherText,
   windText,
-} from "@/utils/reportText";
+} from "@/utils/weather/reportText";
 import { joinReadings, pressureText, speedText, temperatureText } from "@/utils/unitText";
 import { RawReport } from "./RawReport";
 

@@ -6,10 +6,10 @@ import { Message } from "@/components/ui/Message";
 import type { Airport } from "@/engine/core/airports";
 import type { Position } from "@/engine/core/geometry";
 import { useNow } from "@/hooks/useNow";
-import { useChosenUnits } from "@/hooks/useSettings";
-import { NEARBY_STATION_NM, useNearbyStations, type NearbyStation } from "@/hooks/useStation";
-import { offsetText } from "@/utils/hazardText";
-import { conditionsText, metarLabel, observedText, weatherText } from "@/utils/reportText";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
+import { NEARBY_STATION_NM, useNearbyStations, type NearbyStation } from "@/hooks/weather/useStation";
+import { offsetText } from "@/utils/weather/hazardText";
+import { conditionsText, metarLabel, observedText, weatherText } from "@/utils/weather/reportText";
 import { joinReadings } from "@/utils/unitText";
 
 const NONE_NEAR = `No airport within ${NEARBY_STATION_NM} NM is reporting its weather.`;

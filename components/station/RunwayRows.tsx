@@ -4,9 +4,9 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import type { Runway } from "@/engine/core/airports";
 import { directionText } from "@/engine/core/wording";
-import type { RunwayConditions } from "@/hooks/useRunwayConditions";
-import { useChosenUnits } from "@/hooks/useSettings";
-import { acrossText, alongText, gustText, runwayFactsText } from "@/utils/runwayText";
+import type { RunwayConditions } from "@/hooks/weather/useRunwayConditions";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
+import { acrossText, alongText, gustText, runwayFactsText } from "@/utils/weather/runwayText";
 import { joinReadings, speedText } from "@/utils/unitText";
 
 /** The favored runway, or why there is none. */

@@ -7,8 +7,8 @@ import type { Airport } from "@/engine/core/airports";
 import { DASH } from "@/engine/core/wording";
 import { isNight } from "@/engine/navigation/sun";
 import { useNow } from "@/hooks/useNow";
-import type { StationObservation } from "@/hooks/useStation";
-import { categoryLabel, metarLabel, observedText, summaryText } from "@/utils/reportText";
+import type { StationObservation } from "@/hooks/weather/useStation";
+import { categoryLabel, metarLabel, observedText, summaryText } from "@/utils/weather/reportText";
 import { joinReadings } from "@/utils/unitText";
 
 /** On a narrower screen "MVFR" has no room for an icon beside it. */

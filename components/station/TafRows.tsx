@@ -7,10 +7,10 @@ import type { Taf, TafPeriod } from "@/engine/core/reports";
 import { zuluText } from "@/engine/core/wording";
 import { isNight } from "@/engine/navigation/sun";
 import { useNow } from "@/hooks/useNow";
-import { useChosenUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
 
-import { categoryLabel, conditionsText, summaryText } from "@/utils/reportText";
-import { changeWords, periodsAhead, periodTimesText, tafLines } from "@/utils/tafText";
+import { categoryLabel, conditionsText, summaryText } from "@/utils/weather/reportText";
+import { changeWords, periodsAhead, periodTimesText, tafLines } from "@/utils/weather/tafText";
 import { joinReadings } from "@/utils/unitText";
 import { RawReport } from "./RawReport";
 

@@ -4,15 +4,15 @@ import { Press } from "@/components/ui/Press";
 import { Type } from "@/components/ui/Type";
 import type { Favorite } from "@/engine/core/records";
 import { DASH } from "@/engine/core/wording";
-import { useAirport } from "@/hooks/useAirports";
-import { useFavorites } from "@/hooks/useFavorites";
+import { useAirport } from "@/hooks/places/useAirports";
+import { useFavorites } from "@/hooks/places/useFavorites";
 import { useNow } from "@/hooks/useNow";
-import { useChosenUnits } from "@/hooks/useSettings";
-import { useStationObservation } from "@/hooks/useStation";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
+import { useStationObservation } from "@/hooks/weather/useStation";
 import { RULE_WIDTH, SPACE } from "@/theme/sizes";
 import { usePalette } from "@/theme/usePalette";
 import { feedProblemText } from "@/utils/feedText";
-import { metarLabel, observedText, windText } from "@/utils/reportText";
+import { metarLabel, observedText, windText } from "@/utils/weather/reportText";
 
 function FavoriteTile({ favorite, onPress }: { favorite: Favorite; onPress(): void }): ReactElement {
   const { metar, metarFeed } = useStationObservation(useAirport(favorite.icao));

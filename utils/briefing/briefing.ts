@@ -2,7 +2,7 @@ import type { Leg } from "@/engine/core/assessment";
 import { zuluText } from "@/engine/core/wording";
 import { SAMPLE_LABEL } from "@/utils/feedText";
 import { dayText, localAndZuluText } from "@/utils/localTime";
-import { isOutlook, tripTitle } from "@/utils/tripText";
+import { isOutlook, tripTitle } from "@/utils/trips/tripText";
 import { aircraft, notams, pilot, verdict } from "./planSections";
 import { section, type Briefed, type BriefingSection } from "./section";
 import {

@@ -1,4 +1,4 @@
-import { NAV_LOG_COLUMNS, navLogRows } from "@/utils/navLogTable";
+import { NAV_LOG_COLUMNS, navLogRows } from "@/utils/trips/navLogTable";
 import { joinReadings } from "@/utils/unitText";
 import { sectionTitle, type Briefing } from "./briefing";
 

@@ -1,7 +1,7 @@
 import type { Finding } from "@/engine/core/assessment";
 import { HAZARD_COPY_MS } from "@/engine/decision/freshness";
 import { orderNotams } from "@/engine/weather/notam";
-import { mainReason, verdictWord } from "@/utils/verdictText";
+import { mainReason, verdictWord } from "@/utils/trips/verdictText";
 import { feedGaps, findingLine, section, stopIdents, type Briefed, type BriefingSection } from "./section";
 
 const PILOT_ITEMS: Finding["item"][] = ["imsafe", "night", "departure-time"];

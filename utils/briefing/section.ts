@@ -2,8 +2,8 @@ import type { Assessment, Finding, TripQuestion } from "@/engine/core/assessment
 import type { Feed } from "@/engine/core/feed";
 import { zuluText } from "@/engine/core/wording";
 import { feedProblem } from "@/engine/decision/freshness";
-import { placeOfFinding } from "@/utils/tripText";
-import { STATUS_WORDS } from "@/utils/verdictText";
+import { placeOfFinding } from "@/utils/trips/tripText";
+import { STATUS_WORDS } from "@/utils/trips/verdictText";
 
 export interface BriefingSection {
   title: string;

@@ -5,8 +5,8 @@ import { hazardsAround } from "@/engine/decision/briefing/hazardsAround";
 import { HAZARD_COPY_MS, REPORT_COPY_MS } from "@/engine/decision/freshness";
 import { isClosure } from "@/engine/weather/notam";
 import { forecastAt } from "@/engine/weather/tafTimeline";
-import { metarLabel, observedText } from "@/utils/reportText";
-import { legWindText, sourceText } from "@/utils/tripText";
+import { metarLabel, observedText } from "@/utils/weather/reportText";
+import { legWindText, sourceText } from "@/utils/trips/tripText";
 import { joinReadings } from "@/utils/unitText";
 import { feedGaps, findingsOn, section, stopIdents, type Briefed, type BriefingSection } from "./section";
 

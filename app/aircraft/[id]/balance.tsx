@@ -13,10 +13,10 @@ import type { AircraftProfile } from "@/engine/core/aircraft";
 import type { Saved } from "@/engine/core/records";
 import { DASH, numberText } from "@/engine/core/wording";
 import { weightAndBalance } from "@/engine/performance/balance";
-import { useAircraft } from "@/hooks/useAircraft";
+import { useAircraft } from "@/hooks/trips/useAircraft";
 import { useForm } from "@/hooks/useForm";
 import { balanceForm, loadEntry } from "@/schemas/forms/balance";
-import { EXAMPLE_WARNING } from "@/utils/aircraftText";
+import { EXAMPLE_WARNING } from "@/utils/trips/aircraftText";
 
 function flightOf(
   aircraft: AircraftProfile,

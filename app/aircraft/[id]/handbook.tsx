@@ -14,7 +14,7 @@ import type { AircraftProfile, HandbookFigure } from "@/engine/core/aircraft";
 import type { Saved } from "@/engine/core/records";
 import { numberText } from "@/engine/core/wording";
 import { withFigure } from "@/engine/performance/handbook";
-import { saveAircraft, useAircraft } from "@/hooks/useAircraft";
+import { saveAircraft, useAircraft } from "@/hooks/trips/useAircraft";
 import { useForm } from "@/hooks/useForm";
 import { handbookLineForms } from "@/schemas/forms/calculators";
 import { joinReadings } from "@/utils/unitText";

@@ -11,11 +11,11 @@ import { Section } from "@/components/ui/Section";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TextAction } from "@/components/ui/TextAction";
 import { EXAMPLE_AIRCRAFT } from "@/engine/performance/exampleAircraft";
-import { removeAircraft, saveAircraft, useAircraft } from "@/hooks/useAircraft";
+import { removeAircraft, saveAircraft, useAircraft } from "@/hooks/trips/useAircraft";
 import { useForm } from "@/hooks/useForm";
-import { changeRoute } from "@/hooks/useRoutes";
+import { changeRoute } from "@/hooks/trips/useRoutes";
 import { aircraftForm, toEntries, toProfile } from "@/schemas/forms/aircraft";
-import { EXAMPLE_WARNING } from "@/utils/aircraftText";
+import { EXAMPLE_WARNING } from "@/utils/trips/aircraftText";
 
 const ESSENTIALS = {
   tailNumber: { caption: "Tail Number", keypad: "code" },

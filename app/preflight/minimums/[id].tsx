@@ -9,7 +9,7 @@ import { Section } from "@/components/ui/Section";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import type { Minimums } from "@/engine/core/pilot";
 import { useForm } from "@/hooks/useForm";
-import { removeMinimums, saveMinimums, useMinimumsSets } from "@/hooks/useMinimums";
+import { removeMinimums, saveMinimums, useMinimumsSets } from "@/hooks/pilot/useMinimums";
 import { minimumsForm, STARTING_POINTS } from "@/schemas/forms/minimums";
 
 const LIMITS = {

@@ -7,9 +7,9 @@ import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
-import { activateMinimums, useActiveMinimums, useMinimumsSets } from "@/hooks/useMinimums";
+import { activateMinimums, useActiveMinimums, useMinimumsSets } from "@/hooks/pilot/useMinimums";
 import { STARTING_POINTS } from "@/schemas/forms/minimums";
-import { minimumsText } from "@/utils/minimumsText";
+import { minimumsText } from "@/utils/trips/minimumsText";
 
 export default function MinimumsListScreen(): ReactElement {
   const sets = useMinimumsSets();

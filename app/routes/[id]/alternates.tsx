@@ -10,9 +10,9 @@ import { Reading } from "@/components/ui/Reading";
 import { Section } from "@/components/ui/Section";
 import { directionText, durationText, numberText } from "@/engine/core/wording";
 import { findAlternates, FURTHEST_ALTERNATE_NM } from "@/engine/decision/advice/alternates";
-import { saveRoute } from "@/hooks/useRoutes";
+import { saveRoute } from "@/hooks/trips/useRoutes";
 import { joinReadings } from "@/utils/unitText";
-import { verdictTone } from "@/utils/verdictText";
+import { verdictTone } from "@/utils/trips/verdictText";
 
 /** Never "Go": a field's NOTAMs are read only once it is named. */
 const STANDING = { go: "Within minimums", caution: "Caution", "no-go": "Outside minimums" };

@@ -9,7 +9,7 @@ import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
 import { HOUR_MS } from "@/engine/core/time";
 import { printHtml, shareText } from "@/hooks/files";
-import { useBriefing } from "@/hooks/useBriefing";
+import { useBriefing } from "@/hooks/trips/useBriefing";
 import { BRIEFING_LABEL, sectionTitle, type Briefing } from "@/utils/briefing/briefing";
 import { briefingHtml, briefingText } from "@/utils/briefing/documents";
 

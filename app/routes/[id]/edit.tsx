@@ -10,9 +10,9 @@ import type { Saved } from "@/engine/core/records";
 import { MAX_WAYPOINTS, type Route } from "@/engine/core/trips";
 import { withWaypoints } from "@/engine/navigation/routes/editing";
 import { TOO_MANY_POINTS } from "@/engine/navigation/routes/routeText";
-import { pickPlace } from "@/hooks/pickPlace";
-import { changeRoute } from "@/hooks/useRoutes";
-import { useRouteEntry } from "@/hooks/useRouteEntry";
+import { pickPlace } from "@/hooks/places/pickPlace";
+import { changeRoute } from "@/hooks/trips/useRoutes";
+import { useRouteEntry } from "@/hooks/trips/useRouteEntry";
 
 function RouteText({ route: { id, waypoints } }: { route: Saved<Route> }): ReactElement {
   const entry = useRouteEntry(id, waypoints, (points) =>

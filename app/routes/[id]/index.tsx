@@ -4,7 +4,7 @@ import type { ScrollView } from "react-native";
 import { Advisor } from "@/components/routes/advisor/Advisor";
 import { RoutePage } from "@/components/routes/RoutePage";
 import { IconButton } from "@/components/ui/Icon";
-import { tripTitle } from "@/utils/tripText";
+import { tripTitle } from "@/utils/trips/tripText";
 
 export default function AdvisorScreen(): ReactElement {
   const scroller = useRef<ScrollView>(null);

@@ -4,7 +4,7 @@ import { JudgedPage } from "@/components/routes/advisor/JudgedPage";
 import { NavLogTable } from "@/components/routes/advisor/NavLogTable";
 import { Message, Note } from "@/components/ui/Message";
 import { TextAction } from "@/components/ui/TextAction";
-import { NAV_LOG_COLUMNS } from "@/utils/navLogTable";
+import { NAV_LOG_COLUMNS } from "@/utils/trips/navLogTable";
 
 const KEY = NAV_LOG_COLUMNS.map(({ code, name }) => `${code}: ${name}`).join(". ");
 

@@ -13,10 +13,10 @@ import type { Saved } from "@/engine/core/records";
 import type { Route, Waypoint } from "@/engine/core/trips";
 import { ASSUMED_TAS_KT } from "@/engine/decision/plan/planTrip";
 import { automaticName } from "@/engine/navigation/routes/editing";
-import { useAircraft } from "@/hooks/useAircraft";
-import { changeRoute, GO_NO_GO_ROUTE_ID } from "@/hooks/useRoutes";
+import { useAircraft } from "@/hooks/trips/useAircraft";
+import { changeRoute, GO_NO_GO_ROUTE_ID } from "@/hooks/trips/useRoutes";
 import { routeFields, windEntryText } from "@/schemas/forms/route";
-import { aircraftFiguresText } from "@/utils/aircraftText";
+import { aircraftFiguresText } from "@/utils/trips/aircraftText";
 
 /** Names the legs that a change here will not reach. */
 function overridesText({ waypoints }: Route, setting: keyof Waypoint): string {

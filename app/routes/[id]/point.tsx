@@ -16,7 +16,7 @@ import { Section } from "@/components/ui/Section";
 import type { Saved } from "@/engine/core/records";
 import { isStop, type Route, type Waypoint } from "@/engine/core/trips";
 import { DEFAULT_GROUND_MIN, withPointChanged, withWaypoints } from "@/engine/navigation/routes/editing";
-import { changeRoute } from "@/hooks/useRoutes";
+import { changeRoute } from "@/hooks/trips/useRoutes";
 
 const VISITS = [
   { value: true, title: "Land" },

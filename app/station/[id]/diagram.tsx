@@ -10,10 +10,10 @@ import { Type } from "@/components/ui/Type";
 import { runwayOutlines } from "@/engine/airports/runwayLayout";
 import type { Airport } from "@/engine/core/airports";
 import { useNow } from "@/hooks/useNow";
-import { useRunwayConditions } from "@/hooks/useRunwayConditions";
-import { useChosenUnits } from "@/hooks/useSettings";
+import { useRunwayConditions } from "@/hooks/weather/useRunwayConditions";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
 import { feedAgeText, feedProblemText, isOldCopy } from "@/utils/feedText";
-import { observedText, windText } from "@/utils/reportText";
+import { observedText, windText } from "@/utils/weather/reportText";
 import { spoken } from "@/utils/speech";
 import { joinReadings } from "@/utils/unitText";
 

@@ -12,7 +12,7 @@ import { Choices } from "@/components/ui/Choices";
 import { Section } from "@/components/ui/Section";
 import { Type } from "@/components/ui/Type";
 import type { Airport } from "@/engine/core/airports";
-import { useStationWeather, type StationWeather } from "@/hooks/useStation";
+import { useStationWeather, type StationWeather } from "@/hooks/weather/useStation";
 
 const TABS = [
   { value: "reports", title: "Reports" },

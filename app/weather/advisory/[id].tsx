@@ -6,8 +6,8 @@ import { AdvisoryText } from "@/components/radar/AdvisoryText";
 import { Message } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import { Type } from "@/components/ui/Type";
-import { useAdvisoryText } from "@/hooks/useAdvisoryText";
-import { chooseSampleWeather, useWeatherSource } from "@/hooks/useSettings";
+import { useAdvisoryText } from "@/hooks/weather/useAdvisoryText";
+import { chooseSampleWeather, useWeatherSource } from "@/hooks/shell/useSettings";
 
 const ENDED = "This is no longer listed: it has ended, been cancelled or been replaced.";
 

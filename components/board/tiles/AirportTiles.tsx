@@ -6,13 +6,13 @@ import type { Metar } from "@/engine/core/reports";
 import { ageText, countText, DASH, numberText } from "@/engine/core/wording";
 import { densityAltitude } from "@/engine/performance/densityAltitude";
 import { isClosure, orderNotams } from "@/engine/weather/notam";
-import { useFocusAirport } from "@/hooks/useFocusPlace";
+import { useFocusAirport } from "@/hooks/places/useFocusPlace";
 import { useNow } from "@/hooks/useNow";
-import { useRunwayConditions } from "@/hooks/useRunwayConditions";
-import { useChosenUnits } from "@/hooks/useSettings";
-import { useNotams, useStationObservation } from "@/hooks/useStation";
+import { useRunwayConditions } from "@/hooks/weather/useRunwayConditions";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
+import { useNotams, useStationObservation } from "@/hooks/weather/useStation";
 import { isOldCopy } from "@/utils/feedText";
-import { categoryLabel, conditionsText, summaryText, windText } from "@/utils/reportText";
+import { categoryLabel, conditionsText, summaryText, windText } from "@/utils/weather/reportText";
 import { joinReadings, pressureText, speedText, temperatureText } from "@/utils/unitText";
 import { CHECKING, feedFace, missingFace, NO_AIRPORT, oldFace } from "./faces";
 

@@ -4,11 +4,11 @@ import type { Position } from "@/engine/core/geometry";
 import { FLIGHT_CATEGORIES } from "@/engine/core/reports";
 import { DASH, directionText, numberText } from "@/engine/core/wording";
 import { isStale } from "@/engine/weather/staleness";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
 import { useNow } from "@/hooks/useNow";
-import { useChosenUnits } from "@/hooks/useSettings";
-import { NEARBY_STATION_NM, useNearbyStations } from "@/hooks/useStation";
-import { useWindsAloft } from "@/hooks/useWindsAloft";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
+import { NEARBY_STATION_NM, useNearbyStations } from "@/hooks/weather/useStation";
+import { useWindsAloft } from "@/hooks/weather/useWindsAloft";
 import { speedText } from "@/utils/unitText";
 import { feedFace, NO_AIRPORT } from "./faces";
 

@@ -3,8 +3,8 @@ import { TileFace, type TileProps } from "@/components/board/TileFace";
 import { MINUTE_MS } from "@/engine/core/time";
 import { countText } from "@/engine/core/wording";
 import { logTotals } from "@/engine/records/logbook/totals";
-import { elapsedMs, useDeviceClock, useFlightTimer } from "@/hooks/useFlightTimer";
-import { localDate, useLogEntries } from "@/hooks/useLogbook";
+import { elapsedMs, useDeviceClock, useFlightTimer } from "@/hooks/pilot/useFlightTimer";
+import { localDate, useLogEntries } from "@/hooks/pilot/useLogbook";
 import { hoursText, stopwatchText } from "@/utils/logbookText";
 
 export function DashboardTile(tile: TileProps): ReactElement {

@@ -7,10 +7,10 @@ import type { Forecast } from "@/engine/core/forecast";
 import { ageText } from "@/engine/core/wording";
 import { isSunDown, presentWeather } from "@/engine/weather/everyday/present";
 import { tenDays } from "@/engine/weather/everyday/tenDays";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
-import { useForecast } from "@/hooks/useForecast";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
+import { useForecast } from "@/hooks/weather/useForecast";
 import { useNow } from "@/hooks/useNow";
-import { useChosenUnits } from "@/hooks/useSettings";
+import { useChosenUnits } from "@/hooks/shell/useSettings";
 import { joinReadings, temperatureText } from "@/utils/unitText";
 import { feedFace, missingFace } from "./faces";
 

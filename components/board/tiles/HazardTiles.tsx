@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { TileFace, type TileProps } from "@/components/board/TileFace";
 import { PIREP_INTENSITIES } from "@/engine/core/reports";
 import { NEARBY_ADVISORY_NM } from "@/engine/weather/nearby";
-import { useFocusPlace } from "@/hooks/useFocusPlace";
-import { PIREP_RADIUS_NM, useNearbyAdvisories, useNearbyPireps } from "@/hooks/useHazards";
+import { useFocusPlace } from "@/hooks/places/useFocusPlace";
+import { PIREP_RADIUS_NM, useNearbyAdvisories, useNearbyPireps } from "@/hooks/weather/useHazards";
 import { useNow } from "@/hooks/useNow";
-import { useWarnings } from "@/hooks/useWarnings";
-import { HAZARD_TITLES, pirepTitle } from "@/utils/hazardText";
+import { useWarnings } from "@/hooks/weather/useWarnings";
+import { HAZARD_TITLES, pirepTitle } from "@/utils/weather/hazardText";
 import { countFace, feedFace } from "./faces";
 
 export function AdvisoriesTile(tile: TileProps): ReactElement {

@@ -10,9 +10,9 @@ import { useNow } from "@/hooks/useNow";
 import { RULE_WIDTH, SPACE } from "@/theme/sizes";
 import { usePalette } from "@/theme/usePalette";
 import { clockText, localAndZuluText } from "@/utils/localTime";
-import { measureText, placeOfFinding, sourceText } from "@/utils/tripText";
+import { measureText, placeOfFinding, sourceText } from "@/utils/trips/tripText";
 import { joinReadings } from "@/utils/unitText";
-import { STATUS_TONES, STATUS_WORDS } from "@/utils/verdictText";
+import { STATUS_TONES, STATUS_WORDS } from "@/utils/trips/verdictText";
 
 const STATUS_ICONS: Record<FindingStatus, IconName> = {
   fail: "close",

@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Reading } from "@/components/ui/Reading";
 import { Column, Row } from "@/components/ui/Row";
-import { useActiveMinimums } from "@/hooks/useMinimums";
+import { useActiveMinimums } from "@/hooks/pilot/useMinimums";
 import { useNow } from "@/hooks/useNow";
-import { useImsafe } from "@/hooks/usePilotChecks";
-import { imsafeSummary } from "@/utils/imsafeText";
+import { useImsafe } from "@/hooks/pilot/usePilotChecks";
+import { imsafeSummary } from "@/utils/trips/imsafeText";
 
 export function PilotReadings(): ReactElement {
   const minimums = useActiveMinimums();

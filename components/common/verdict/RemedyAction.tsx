@@ -7,8 +7,8 @@ import { Type } from "@/components/ui/Type";
 import type { Assessment, Finding, Remedy } from "@/engine/core/assessment";
 import type { Saved } from "@/engine/core/records";
 import type { Route } from "@/engine/core/trips";
-import { confirmChecked } from "@/hooks/usePilotChecks";
-import { saveRoute } from "@/hooks/useRoutes";
+import { confirmChecked } from "@/hooks/pilot/usePilotChecks";
+import { saveRoute } from "@/hooks/trips/useRoutes";
 import { SPACE } from "@/theme/sizes";
 
 interface RemedyActionProps {

@@ -4,11 +4,11 @@ import { SampleOffer } from "@/components/common/FeedState";
 import { Headline } from "@/components/ui/Headline";
 import { Message, Note } from "@/components/ui/Message";
 import { TextAction } from "@/components/ui/TextAction";
-import type { Judgement } from "@/hooks/useJudgement";
+import type { Judgement } from "@/hooks/trips/useJudgement";
 import { useNow } from "@/hooks/useNow";
-import { isOutlook } from "@/utils/tripText";
+import { isOutlook } from "@/utils/trips/tripText";
 import { feedAgeText, feedProblemText, isOldCopy } from "@/utils/feedText";
-import { mainReason, missingItemsText, VERDICT_WORDS, verdictTone } from "@/utils/verdictText";
+import { mainReason, missingItemsText, VERDICT_WORDS, verdictTone } from "@/utils/trips/verdictText";
 
 /** What a page shows in place of an assessment that is not there yet. */
 export function NotJudged({ judgement }: { judgement: Judgement }): ReactElement {

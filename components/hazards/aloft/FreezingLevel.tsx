@@ -5,7 +5,7 @@ import { Row } from "@/components/ui/Row";
 import type { AirColumn } from "@/engine/core/models";
 import { numberText } from "@/engine/core/wording";
 import { useNow } from "@/hooks/useNow";
-import { zuluDayText } from "@/utils/hazardText";
+import { zuluDayText } from "@/utils/weather/hazardText";
 import { ModelRunNote } from "./ModelRunNote";
 
 /** The model's terrain is smoothed, so a level this near it is the ground. */

@@ -9,7 +9,7 @@ import type { Hazard } from "@/engine/core/advisories";
 import type { Position } from "@/engine/core/geometry";
 import type { ModelHazard } from "@/engine/core/models";
 import { NEARBY_ADVISORY_NM } from "@/engine/weather/nearby";
-import { PIREP_RADIUS_NM, useNearbyAdvisories, useNearbyPireps } from "@/hooks/useHazards";
+import { PIREP_RADIUS_NM, useNearbyAdvisories, useNearbyPireps } from "@/hooks/weather/useHazards";
 
 const PIREPS_AT_FIRST = 8;
 /** A thunderstorm implies both severe icing and severe turbulence. */

@@ -9,10 +9,10 @@ import type { PirepIntensity } from "@/engine/core/reports";
 import { numberText } from "@/engine/core/wording";
 import { modelIntensity } from "@/engine/weather/modelHazards";
 import { useNow } from "@/hooks/useNow";
-import { useHazardColumn } from "@/hooks/useWindsAloft";
+import { useHazardColumn } from "@/hooks/weather/useWindsAloft";
 import type { Tone } from "@/theme/palettes";
-import { INTENSITY_WORDS, zuluDayText } from "@/utils/hazardText";
-import { capitalized } from "@/utils/reportText";
+import { INTENSITY_WORDS, zuluDayText } from "@/utils/weather/hazardText";
+import { capitalized } from "@/utils/weather/reportText";
 import { altitudeColumn } from "./altitudeColumn";
 import { ModelRunNote } from "./ModelRunNote";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Note } from "@/components/ui/Message";
 import { minutesSince, type IsoTime } from "@/engine/core/time";
 import { useNow } from "@/hooks/useNow";
-import { zuluDayText } from "@/utils/hazardText";
+import { zuluDayText } from "@/utils/weather/hazardText";
 
 const OLD_RUN_MIN = 12 * 60;
 

@@ -5,9 +5,9 @@ import { Section } from "@/components/ui/Section";
 import { ShortList } from "@/components/ui/ShortList";
 import type { AltitudeOption } from "@/engine/core/assessment";
 import { durationText, numberText } from "@/engine/core/wording";
-import { useAltitudeOptions } from "@/hooks/useAdvice";
+import { useAltitudeOptions } from "@/hooks/trips/useAdvice";
 import { joinReadings } from "@/utils/unitText";
-import { incompleteText, VERDICT_WORDS, verdictTone } from "@/utils/verdictText";
+import { incompleteText, VERDICT_WORDS, verdictTone } from "@/utils/trips/verdictText";
 import type { AdviceProps } from "./FixList";
 
 const FIRST_ALTITUDES = 3;

@@ -5,9 +5,9 @@ import { Section } from "@/components/ui/Section";
 import type { Assessment } from "@/engine/core/assessment";
 import type { RecordStamp } from "@/engine/core/records";
 import { ageText } from "@/engine/core/wording";
-import { useChanges } from "@/hooks/useChanges";
+import { useChanges } from "@/hooks/trips/useChanges";
 import { useNow } from "@/hooks/useNow";
-import { placedText, STATUS_TONES, verdictWord } from "@/utils/verdictText";
+import { placedText, STATUS_TONES, verdictWord } from "@/utils/trips/verdictText";
 
 const LEADS = { new: "New", changed: "Now", cleared: "Gone" };
 const MOST_SHOWN = 6;

@@ -8,13 +8,13 @@ import { ShortList } from "@/components/ui/ShortList";
 import { Type } from "@/components/ui/Type";
 import type { DepartureWindow } from "@/engine/core/assessment";
 import { zuluText } from "@/engine/core/wording";
-import { useDepartureWindows } from "@/hooks/useAdvice";
+import { useDepartureWindows } from "@/hooks/trips/useAdvice";
 import type { Tone } from "@/theme/palettes";
 import { SPACE } from "@/theme/sizes";
 import { usePalette } from "@/theme/usePalette";
 import { clockText, weekdayText, zoneText } from "@/utils/localTime";
 import { joinReadings } from "@/utils/unitText";
-import { incompleteText, VERDICT_WORDS, verdictTone } from "@/utils/verdictText";
+import { incompleteText, VERDICT_WORDS, verdictTone } from "@/utils/trips/verdictText";
 import type { AdviceProps } from "./FixList";
 
 const FIRST_RUNS = 3;

@@ -4,10 +4,10 @@ import { Note } from "@/components/ui/Message";
 import { Section } from "@/components/ui/Section";
 import type { Assessment, TripQuestion } from "@/engine/core/assessment";
 import type { Trip } from "@/engine/core/trips";
-import { useFixes } from "@/hooks/useAdvice";
+import { useFixes } from "@/hooks/trips/useAdvice";
 import { localAndZuluText } from "@/utils/localTime";
 import { joinReadings } from "@/utils/unitText";
-import { incompleteText, VERDICT_WORDS, verdictTone } from "@/utils/verdictText";
+import { incompleteText, VERDICT_WORDS, verdictTone } from "@/utils/trips/verdictText";
 
 export interface AdviceProps {
   question: TripQuestion;

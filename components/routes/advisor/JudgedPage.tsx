@@ -5,7 +5,7 @@ import { Note } from "@/components/ui/Message";
 import type { Assessment, TripQuestion } from "@/engine/core/assessment";
 import type { Saved } from "@/engine/core/records";
 import type { Route } from "@/engine/core/trips";
-import { useJudgement, type Judgement } from "@/hooks/useJudgement";
+import { useJudgement, type Judgement } from "@/hooks/trips/useJudgement";
 import { feedAgeText, isOldCopy } from "@/utils/feedText";
 
 export interface JudgedRoute extends Pick<Judgement, "area" | "refresh"> {

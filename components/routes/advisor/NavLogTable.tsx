@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Type } from "@/components/ui/Type";
 import type { Leg } from "@/engine/core/assessment";
 import { SPACE } from "@/theme/sizes";
-import { NAV_LOG_COLUMNS, navLogRows } from "@/utils/navLogTable";
+import { NAV_LOG_COLUMNS, navLogRows } from "@/utils/trips/navLogTable";
 import { spoken } from "@/utils/speech";
 
 export function NavLogTable({ legs }: { legs: readonly Leg[] }): ReactElement {

@@ -8,8 +8,8 @@ import type { Assessment } from "@/engine/core/assessment";
 import type { Saved } from "@/engine/core/records";
 import type { Route } from "@/engine/core/trips";
 import { numberText } from "@/engine/core/wording";
-import { useAircraft } from "@/hooks/useAircraft";
-import { saveRoute } from "@/hooks/useRoutes";
+import { useAircraft } from "@/hooks/trips/useAircraft";
+import { saveRoute } from "@/hooks/trips/useRoutes";
 import { altitudesText } from "./Altitudes";
 
 export function PlanReadings({

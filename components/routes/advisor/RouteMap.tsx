@@ -6,8 +6,8 @@ import type { Assessment, TripQuestion } from "@/engine/core/assessment";
 import { FLIGHT_CATEGORIES, type FlightCategory } from "@/engine/core/reports";
 import { countText } from "@/engine/core/wording";
 import { hazardsAround } from "@/engine/decision/briefing/hazardsAround";
-import { tripTitle } from "@/utils/tripText";
-import { verdictTone } from "@/utils/verdictText";
+import { tripTitle } from "@/utils/trips/tripText";
+import { verdictTone } from "@/utils/trips/verdictText";
 
 interface RouteMapProps {
   question: TripQuestion;

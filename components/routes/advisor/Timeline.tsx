@@ -7,10 +7,10 @@ import { Section } from "@/components/ui/Section";
 import type { Assessment, Leg, Movement } from "@/engine/core/assessment";
 import { directionText, durationText, numberText, zuluText } from "@/engine/core/wording";
 import { clockText, zoneText } from "@/utils/localTime";
-import { windText } from "@/utils/reportText";
-import { legWindText } from "@/utils/tripText";
+import { windText } from "@/utils/weather/reportText";
+import { legWindText } from "@/utils/trips/tripText";
 import { joinReadings } from "@/utils/unitText";
-import { mainReason, verdictTone, verdictWord } from "@/utils/verdictText";
+import { mainReason, verdictTone, verdictWord } from "@/utils/trips/verdictText";
 
 const FIRST_FINDINGS = 3;
 

@@ -7,7 +7,7 @@ import type { AircraftProfile } from "@/engine/core/aircraft";
 import type { Saved } from "@/engine/core/records";
 import type { Route } from "@/engine/core/trips";
 import { ASSUMED_TAXI_GAL } from "@/engine/decision/plan/planTrip";
-import { changeRoute } from "@/hooks/useRoutes";
+import { changeRoute } from "@/hooks/trips/useRoutes";
 import { routeFields } from "@/schemas/forms/route";
 import { LoadFields, withLoad } from "./LoadFields";
 import { SavedField } from "./SavedField";

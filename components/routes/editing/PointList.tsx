@@ -10,7 +10,7 @@ import type { Saved } from "@/engine/core/records";
 import { isStop, type Route, type Waypoint } from "@/engine/core/trips";
 import { durationText, numberText } from "@/engine/core/wording";
 import { keepsEveryPoint, withWaypoints } from "@/engine/navigation/routes/editing";
-import { changeRoute } from "@/hooks/useRoutes";
+import { changeRoute } from "@/hooks/trips/useRoutes";
 import { windEntryText } from "@/schemas/forms/route";
 import { joinReadings } from "@/utils/unitText";
 

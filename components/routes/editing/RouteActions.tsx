@@ -8,8 +8,8 @@ import { TextAction } from "@/components/ui/TextAction";
 import type { Saved } from "@/engine/core/records";
 import type { Route } from "@/engine/core/trips";
 import { reversedRoute } from "@/engine/navigation/routes/editing";
-import { duplicateRoute, exportRoute } from "@/hooks/routeActions";
-import { changeRoute, GO_NO_GO_ROUTE_ID, removeRoute } from "@/hooks/useRoutes";
+import { duplicateRoute, exportRoute } from "@/hooks/trips/routeActions";
+import { changeRoute, GO_NO_GO_ROUTE_ID, removeRoute } from "@/hooks/trips/useRoutes";
 
 export function RouteActions({ route }: { route: Saved<Route> }): ReactElement {
   const [exportFailed, setExportFailed] = useState(false);

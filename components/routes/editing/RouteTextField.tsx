@@ -4,7 +4,7 @@ import { Note } from "@/components/ui/Message";
 import { Row } from "@/components/ui/Row";
 import { TextAction } from "@/components/ui/TextAction";
 import { MAX_ROUTE_CHARS } from "@/engine/navigation/routes/routeText";
-import type { RouteEntry } from "@/hooks/useRouteEntry";
+import type { RouteEntry } from "@/hooks/trips/useRouteEntry";
 
 interface RouteTextFieldProps {
   entry: RouteEntry;

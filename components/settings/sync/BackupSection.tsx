@@ -4,7 +4,7 @@ import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
 import { countText } from "@/engine/core/wording";
 import { bytesToText, pickFile, saveFile } from "@/hooks/files";
-import { backupText, bringBack, restoreBackup, type Restored } from "@/hooks/useSync";
+import { backupText, bringBack, restoreBackup, type Restored } from "@/hooks/shell/useSync";
 
 const MAX_BACKUP_MB = 64;
 

@@ -4,7 +4,7 @@ import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { Type } from "@/components/ui/Type";
 import { useForm } from "@/hooks/useForm";
-import { connectCloud, HAS_ICLOUD, PASSWORD_PLACE, type Sync } from "@/hooks/useSync";
+import { connectCloud, HAS_ICLOUD, PASSWORD_PLACE, type Sync } from "@/hooks/shell/useSync";
 import { webdavForm } from "@/schemas/forms/webdav";
 import { SyncProblems } from "./SyncProblems";
 

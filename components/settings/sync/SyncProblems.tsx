@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { Type } from "@/components/ui/Type";
-import type { SyncProblem } from "@/hooks/useSync";
+import type { SyncProblem } from "@/hooks/shell/useSync";
 
 const BROWSER_HINT =
   Platform.OS === "web" ? " In a browser, the server must also allow requests from this site (CORS)." : "";

@@ -5,7 +5,7 @@ import { Section } from "@/components/ui/Section";
 import { TextAction } from "@/components/ui/TextAction";
 import { ageText, zuluText } from "@/engine/core/wording";
 import { useDeviceNow } from "@/hooks/useDeviceNow";
-import { disconnectCloud, syncNow, type Sync } from "@/hooks/useSync";
+import { disconnectCloud, syncNow, type Sync } from "@/hooks/shell/useSync";
 import { SyncProblems } from "./SyncProblems";
 
 function statusWord({ running, problems, lastSyncAt }: Sync): string {
