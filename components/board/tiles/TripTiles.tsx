@@ -13,7 +13,7 @@ import { useNow } from "@/hooks/useNow";
 import { useRoutes } from "@/hooks/trips/useRoutes";
 import { localAndZuluText } from "@/utils/localTime";
 import { joinReadings } from "@/utils/unitText";
-import { mainReason, VERDICT_WORDS, verdictTone } from "@/utils/trips/verdictText";
+import { incompleteText, mainReason, VERDICT_WORDS, verdictTone } from "@/utils/trips/verdictText";
 import { CHECKING } from "./faces";
 
 const MOST_STOPS_NAMED = 4;
@@ -67,10 +67,7 @@ export function GoNoGoTile(tile: TileProps): ReactElement {
       subject={subject}
       value={VERDICT_WORDS[assessment.verdict]}
       tone={verdictTone(assessment)}
-      lines={[
-        assessment.verdict === "caution" && !assessment.complete && "Incomplete",
-        mainReason(assessment),
-      ]}
+      lines={[incompleteText(assessment), mainReason(assessment)]}
       status={{
         text: joinReadings(leaving, observedAt && `METAR ${ageText(Date.parse(observedAt), nowMs)}`),
         tone: "muted",
